@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumPath } from './test/helpers/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    viewport: { width: 1180, height: 820 },
+    locale: 'en-AU',
+    timezoneId: 'Australia/Perth',
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: chromiumPath() },
+  },
+});
