@@ -1,0 +1,2 @@
+export * from './recordFacts';
+export * from './recordsCsv';

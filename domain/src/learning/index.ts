@@ -1,0 +1,2 @@
+export * from './cardEvidence';
+export * from './stainModel';

@@ -1,0 +1,4 @@
+export * from './format';
+export * from './least';
+export * from './parseDecimal';
+export * from './round';

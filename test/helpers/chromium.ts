@@ -1,0 +1,17 @@
+import which from 'which';
+
+const NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+export function chromiumPath() {
+  const found =
+    process.env.CHROMIUM_PATH ??
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to it.');
+  return found;
+}
