@@ -16,6 +16,12 @@ export const changeSchema = z.discriminatedUnion('type', [
 export type Change = z.infer<typeof changeSchema>;
 export type RowType = Change['type'];
 
+/** The treatment that a row is or belongs to. A set-up has none. */
+export function treatmentIdOf({ type, row }: Change): string | null {
+  if (type === 'setup') return null;
+  return type === 'treatment' ? row.id : row.treatmentId;
+}
+
 /** All that a purge leaves of a treatment. Its prediction and cards went with it. */
 const purgedChangeSchema = z.object({
   type: z.literal('purged'),

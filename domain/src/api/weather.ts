@@ -1,11 +1,15 @@
 import { z } from 'zod';
 
+import { roundTo } from '../numbers';
+import type { Position } from '../records/card';
 import { instantSchema, optional, percentSchema } from '../records/fields';
 
 export const FORECAST_SPAN = { pastHours: 7 * 24, comingHours: 72 } as const;
 
-/** Two decimal places of a degree are about 1 km. */
-export const WEATHER_POSITION_DECIMALS = 2;
+/** To about 1 km: near enough for weather, without giving away where a person stands. */
+export function roughPosition({ latitude, longitude }: Position): Position {
+  return { latitude: roundTo(latitude, 2), longitude: roundTo(longitude, 2) };
+}
 
 export const weatherReadingSchema = z.object({
   time: instantSchema,
