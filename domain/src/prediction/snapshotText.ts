@@ -1,9 +1,11 @@
 import { formatList, formatNumber } from '../numbers';
 import {
   NUMERIC_INPUTS,
+  SETTING_NAMES,
   WEATHER_INPUTS,
   type InputName,
   type PredictionInputs,
+  type SettingName,
   type SprayerSettings,
 } from './inputs';
 import type { PredictionSnapshot } from './snapshot';
@@ -24,15 +26,26 @@ export function formatInput(name: InputName, value: PredictionInputs[InputName])
   return `${formatNumber(Number(value), 3)} ${NUMERIC_INPUTS[name].unit}`;
 }
 
+function describeSetting(settings: SprayerSettings, name: SettingName): string {
+  if (name === 'adjuvant') return settings.adjuvant ? 'adjuvant' : 'no adjuvant';
+  return name === 'nozzleSize'
+    ? `nozzle ${settings.nozzleSize}`
+    : formatInput(name, settings[name]);
+}
+
 /** "200 L/ha · 8 km/h · nozzle 3 · 50 cm · adjuvant" */
 export function describeSettings(settings: SprayerSettings): string {
-  return [
-    formatInput('volumeLHa', settings.volumeLHa),
-    formatInput('speedKmh', settings.speedKmh),
-    `nozzle ${settings.nozzleSize}`,
-    formatInput('boomHeightCm', settings.boomHeightCm),
-    settings.adjuvant ? 'adjuvant' : 'no adjuvant',
-  ].join(' · ');
+  return SETTING_NAMES.map((name) => describeSetting(settings, name)).join(' · ');
+}
+
+/** Only what differs: "10 km/h and nozzle 4". Empty when nothing does. */
+export function describeChange(from: SprayerSettings, change: Partial<SprayerSettings>): string {
+  const to = { ...from, ...change };
+  return formatList(
+    SETTING_NAMES.filter((name) => to[name] !== from[name]).map((name) =>
+      describeSetting(to, name),
+    ),
+  );
 }
 
 /** "21 °C · 58 % · 9 km/h SW". Show describeWeatherOrigin beside it. */

@@ -1,11 +1,9 @@
 import { leastBy, nearestTo } from '../numbers';
 import {
   NUMERIC_INPUTS,
-  SETTING_NAMES,
   settingsOf,
   TYPICAL_WEATHER,
   type PredictionInputs,
-  type SettingName,
   type SprayerSettings,
 } from './inputs';
 import { shownPct } from './model';
@@ -27,10 +25,6 @@ export interface Suggestion extends RatedSettings {
 export type SearchResult =
   | { isReachable: true; suggestions: Suggestion[] }
   | { isReachable: false; best: RatedSettings | null; limits: string[] };
-
-export function changedSettings(from: SprayerSettings, to: SprayerSettings): SettingName[] {
-  return SETTING_NAMES.filter((name) => from[name] !== to[name]);
-}
 
 // Touching a setting at all weighs as much as moving one by about a third.
 const EFFORT_PER_SETTING = 0.3;

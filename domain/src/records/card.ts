@@ -59,3 +59,9 @@ export function cardPosition({
 }: Pick<SprayCard, 'latitude' | 'longitude'>): Position | null {
   return latitude === null || longitude === null ? null : { latitude, longitude };
 }
+
+/** A card's coordinates and comments, where it has them. */
+export function describeCardSite(card: SprayCard): string {
+  const position = cardPosition(card);
+  return [position && formatPosition(position), card.comments].filter(Boolean).join(' · ');
+}

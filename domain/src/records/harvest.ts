@@ -2,14 +2,15 @@ import { daysAfter } from './dates';
 import type { Product } from './product';
 import type { Treatment } from './treatment';
 
-/** A finish time before the start means that the job ran past midnight. */
+export function runsPastMidnight(startTime: string, finishTime: string | null): boolean {
+  return finishTime ? finishTime < startTime : false;
+}
+
 export function finishDate(
   { treatmentDate, finishTime }: Pick<Treatment, 'treatmentDate' | 'finishTime'>,
   startTime: string,
 ): string {
-  return finishTime !== null && finishTime < startTime
-    ? daysAfter(treatmentDate, 1)
-    : treatmentDate;
+  return runsPastMidnight(startTime, finishTime) ? daysAfter(treatmentDate, 1) : treatmentDate;
 }
 
 /** Null unless every product has a withholding period: the unknown one could be the longest. */

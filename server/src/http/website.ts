@@ -6,7 +6,7 @@ import plugin from 'fastify-plugin';
 const CONTENT_POLICY = {
   defaultSrc: ["'none'"],
   scriptSrc: ["'self'"],
-  connectSrc: ["'self'"],
+  connectSrc: ["'self'", 'blob:'],
   fontSrc: ["'self'"],
   imgSrc: ["'self'", 'blob:'],
   // react-native-web and expo-font write their style sheets into the page.

@@ -55,13 +55,11 @@ export function storePhoto(
         ...photo,
       })
       .onConflict((conflict) =>
-        conflict
-          .columns(['user_id', 'card_id', 'photo_id'])
-          .doUpdateSet(({ ref }) => ({
-            image_key: imageKey,
-            media_type: photo.media_type,
-            bytes: ref('excluded.bytes'),
-          })),
+        conflict.columns(['user_id', 'card_id', 'photo_id']).doUpdateSet(({ ref }) => ({
+          image_key: imageKey,
+          media_type: photo.media_type,
+          bytes: ref('excluded.bytes'),
+        })),
       )
       .execute();
 
