@@ -24,7 +24,7 @@ const boundary = (files, ...patterns) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', 'test-results'] },
+  { ignores: ['**/dist', '.expo', 'test-results'] },
   expo,
   prettier,
   {
@@ -51,7 +51,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.js', 'server/**', 'dev/**', 'test/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', 'plugins/**', 'server/**', 'dev/**', 'test/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -15,6 +15,8 @@ export default defineConfig({
     viewport: { width: 1180, height: 820 },
     locale: 'en-AU',
     timezoneId: 'Australia/Perth',
+    geolocation: { latitude: -31.65321, longitude: 116.66612 },
+    permissions: ['geolocation'],
     actionTimeout: 15_000,
     launchOptions: { executablePath: chromiumPath() },
   },

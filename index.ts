@@ -1,0 +1,6 @@
+import './src/zodSetup';
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,74 @@
+import { formatPct } from '@mistmark/domain';
+import { useState, type ReactNode } from 'react';
+
+import { Button, Legend, Notice, SwitchField } from '@/components/ui';
+import type { CardCapture, CardResult } from '@/hooks/useCardCapture';
+import { stainColors } from '@/theme';
+
+import { CaptureLayout } from './CaptureLayout';
+import { CardFigures } from './CardFigures';
+import { FittedPhoto } from './FittedPhoto';
+import { StainMask } from './StainMask';
+
+interface Props {
+  result: CardResult;
+  predictedPct: number;
+  capture: CardCapture;
+  onCropAgain(): void;
+  onAccepted(): void;
+}
+
+export function ResultStep({
+  result,
+  predictedPct,
+  capture,
+  onCropAgain,
+  onAccepted,
+}: Props): ReactNode {
+  const { coveragePct, bluePct, darkPct, outOfFrame, isLooseCrop } = result.measurement;
+  const [isMaskShown, setMaskShown] = useState(true);
+  return (
+    <CaptureLayout
+      title="Measured coverage"
+      picture={
+        <FittedPhoto photo={result.cutOut}>
+          {(scale) => isMaskShown && <StainMask {...result} scale={scale} />}
+        </FittedPhoto>
+      }
+      buttons={
+        <>
+          <Button label="Retake" onPress={capture.retake} disabled={capture.isBusy} />
+          <Button label="Crop again" onPress={onCropAgain} disabled={capture.isBusy} />
+          <Button
+            label="Accept"
+            variant="primary"
+            className="grow"
+            onPress={() => capture.accept(onAccepted)}
+            isBusy={capture.isBusy}
+          />
+        </>
+      }
+    >
+      <CardFigures actualPct={coveragePct} predictedPct={predictedPct} />
+      {outOfFrame && (
+        <Notice
+          tone="amber"
+          text="The card may not be in frame: too little of this crop looks like one. You can still accept it."
+        />
+      )}
+      {isLooseCrop && !outOfFrame && (
+        <Notice
+          tone="amber"
+          text="The dimmed part is not card, and lowers the figure. A tighter crop will read truer."
+        />
+      )}
+      <SwitchField label="Show droplet mask" value={isMaskShown} onChange={setMaskShown} />
+      <Legend
+        entries={[
+          [`Blue stains ${formatPct(bluePct)}`, stainColors.blue],
+          [`Dark stains ${formatPct(darkPct)}`, stainColors.dark],
+        ]}
+      />
+    </CaptureLayout>
+  );
+}

@@ -1,0 +1,54 @@
+import { memo, type ReactNode } from 'react';
+
+import { ChipChoice, Panel, Text, type Option } from '@/components/ui';
+import { BestTimeTool } from '@/components/weather/BestTimeTool';
+import { useLayout } from '@/hooks/useLayout';
+import type { PlanProps } from '@/hooks/usePlanView';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { preferencesSet, type Preferences } from '@/store/preferencesSlice';
+
+import { TargetTool } from './TargetTool';
+import { WhatIfTool } from './WhatIfTool';
+import { WhyTool } from './WhyTool';
+
+const OPTIONS: Option<Preferences['tool']>[] = [
+  { value: 'bestTime', label: 'Best time' },
+  { value: 'target', label: 'Reach a target' },
+  { value: 'why', label: 'Why this number' },
+  { value: 'whatIf', label: 'What if' },
+];
+
+const NEEDING_EVERY_INPUT = { target: TargetTool, why: WhyTool, whatIf: WhatIfTool };
+
+const ToolChoice = memo(function ToolChoice({ tool }: Pick<Preferences, 'tool'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { isPhone } = useLayout();
+  return (
+    <ChipChoice
+      label="Tools"
+      options={OPTIONS}
+      value={tool}
+      onChange={(chosen) => dispatch(preferencesSet({ tool: chosen }))}
+      chipClassName={isPhone ? 'min-w-[45%] grow' : ''}
+    />
+  );
+});
+
+function OpenTool({ tool, view }: PlanProps & Pick<Preferences, 'tool'>): ReactNode {
+  if (tool === 'bestTime' && view.settings)
+    return <BestTimeTool view={view} settings={view.settings} />;
+  if (tool === 'bestTime' || !view.inputs)
+    return <Text variant="hint">This needs the marked input first.</Text>;
+  const Tool = NEEDING_EVERY_INPUT[tool];
+  return <Tool view={view} inputs={view.inputs} />;
+}
+
+export const ToolsPanel = memo(function ToolsPanel({ view }: PlanProps): ReactNode {
+  const tool = useAppSelector((state) => state.preferences.tool);
+  return (
+    <Panel surface="glass" order={3}>
+      <ToolChoice tool={tool} />
+      <OpenTool tool={tool} view={view} />
+    </Panel>
+  );
+});

@@ -1,0 +1,58 @@
+import { calendarDateSchema, formatNearbyDate, formatPct } from '@mistmark/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton, StatusRow, type Status } from '@/components/ui';
+import { useToday } from '@/hooks/useClock';
+import { useDiscardDraft } from '@/hooks/useDiscardDraft';
+import type { StackNavigation } from '@/navigators/routes';
+import type { Draft } from '@/store/drafts/draft';
+import { selectUnfinishedDrafts } from '@/store/drafts/draftsSlice';
+import { useAppSelector } from '@/store/hooks';
+
+function statusOf({ kind, values, snapshot }: Draft, today: string): Status {
+  const date = calendarDateSchema.safeParse(values.treatmentDate).data;
+  const name = [values.jobId.trim() || 'No job ID', values.products[0]?.pesticide.trim()]
+    .filter(Boolean)
+    .join(' · ');
+  const detail = `${snapshot.timeOfDay} ${date ? formatNearbyDate(date, today) : ''} · ${formatPct(snapshot.predictedCoveragePct)} predicted`;
+  if (kind === 'edit')
+    return { icon: 'edit', tone: 'amber', title: `Unsaved changes: ${name}`, detail };
+  if (date && date > today) return { icon: 'event', tone: 'blue', title: `Plan: ${name}`, detail };
+  return {
+    icon: 'edit-note',
+    tone: 'amber',
+    title: `Draft: ${name}`,
+    detail: `${detail} · not yet a record`,
+  };
+}
+
+export function DraftList(): ReactNode {
+  const navigation = useNavigation<StackNavigation>();
+  const drafts = useAppSelector(selectUnfinishedDrafts);
+  const discard = useDiscardDraft();
+  const today = useToday();
+
+  return drafts.map((draft) => {
+    const status = statusOf(draft, today);
+    return (
+      <View
+        key={draft.id}
+        className="mb-3 flex-row items-center gap-3 rounded-panel border border-dashed border-outline px-4 py-1"
+      >
+        <View className="flex-1">
+          <StatusRow
+            {...status}
+            onPress={() => navigation.navigate('TreatmentForm', { draftId: draft.id })}
+          />
+        </View>
+        <IconButton
+          label={`Discard ${status.title}`}
+          icon="delete-outline"
+          onPress={() => discard(draft.id)}
+        />
+      </View>
+    );
+  });
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+export function Figure({
+  label,
+  value,
+  className,
+}: {
+  label: string;
+  value: string;
+  className?: string;
+}): ReactNode {
+  return (
+    <View role="group" aria-label={`${label} ${value}`} className={className}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="figure">{value}</Text>
+    </View>
+  );
+}
