@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     include: ['{domain,server,src,dev,test}/**/*.test.ts'],
     setupFiles: ['test/helpers/seedProperties.ts'],
+    silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

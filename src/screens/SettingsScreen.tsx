@@ -38,7 +38,9 @@ export function SettingsScreen(): ReactNode {
           title="Account"
           action={<Button label="Sign out" icon="logout" onPress={signOutOrWarn} />}
         >
-          <FactList facts={[['Signed in as', user.authSubject]]} />
+          <Text selectable variant="strong">
+            {user.authSubject}
+          </Text>
           <Text variant="caption">
             {MAY_BE_SHARED
               ? 'Signing out clears your synced records from this browser. They stay in your account.'

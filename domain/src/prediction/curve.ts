@@ -8,7 +8,7 @@ const QUARTER_HOURS = Array.from({ length: 96 }, (_, index) =>
   [Math.floor(index / 4), (index % 4) * 15].map((part) => String(part).padStart(2, '0')).join(':'),
 );
 
-/** The values along each input's curve. Drawn evenly, they give low volumes the room they need. */
+/** The values along each input's curve, ascending. */
 export const CURVE_STOPS: Record<InputName, readonly InputValue[]> = {
   ...STEPPER_GRID,
   nozzleSize: NOZZLE_SIZES,

@@ -27,7 +27,7 @@ export const snapshotSchema = predictionInputsSchema.extend({
   modelVersion: requiredText('Model version'),
   /** Weather inputs that nobody typed, fetched or confirmed. */
   typicalInputs: weatherInputsSchema,
-  /** Weather inputs that are the provider's. All three, when weatherSource is provider. */
+  /** Of weather whose source is manual, the inputs that are still the provider's. */
   fetchedInputs: weatherInputsSchema,
   /** The time that the provider's weather was for. */
   weatherAt: optional(instantSchema),
@@ -59,7 +59,7 @@ export function withReading(
     ...withInputs(snapshot, { temperatureC, humidityPct, windKmh }),
     weatherSource: 'provider',
     typicalInputs: [],
-    fetchedInputs: [...WEATHER_INPUTS],
+    fetchedInputs: [],
     weatherAt: time,
     windDirectionDeg,
   };

@@ -27,6 +27,7 @@ export function websiteFrom(root: string): FastifyPluginAsync {
     await app.register(staticFiles, {
       root,
       wildcard: false,
+      globIgnore: ['**/*.map'],
       cacheControl: false,
       setHeaders: (response, path) =>
         response.setHeader(

@@ -16,7 +16,7 @@ interface ColumnProps {
 export function Column({ children, ref }: ColumnProps): ReactNode {
   return (
     <KeyboardScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={FILL}>
-      <View className="grow gap-3 pb-2">{children}</View>
+      <View className="grow gap-3">{children}</View>
     </KeyboardScrollView>
   );
 }

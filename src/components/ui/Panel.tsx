@@ -50,7 +50,7 @@ export function Panel({
   action,
   surface = 'solid',
   order,
-  className = 'gap-2 p-4',
+  className = 'gap-2 p-4 pt-3',
   children,
 }: PanelProps): ReactNode {
   return (

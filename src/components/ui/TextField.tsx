@@ -49,7 +49,7 @@ export function InputBox({
         {...props}
       />
       {unit !== undefined && (
-        <Text variant="caption" className={after ? 'min-w-[22%]' : 'pr-3.5'}>
+        <Text variant="caption" className={after ? 'w-0 grow-[0.72]' : 'pr-3.5'}>
           {unit}
         </Text>
       )}

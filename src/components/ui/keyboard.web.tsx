@@ -2,13 +2,19 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type * as Native from './keyboard';
 
-// A browser shrinks the page for its keyboard and scrolls the focused field into view by itself.
+// A browser shrinks the page for its keyboard.
 const SHRUNKEN_HEIGHT = 520;
+
+/** A browser is content with any part of the field in view. This brings its scroll margin in too. */
+function revealFocusedField(): void {
+  if (document.activeElement?.matches('input, textarea'))
+    document.activeElement.scrollIntoView({ block: 'nearest', behavior: 'smooth' });
+}
 
 export const KeyboardRoot: typeof Native.KeyboardRoot = ({ children }) => children;
 
 export const KeyboardScrollView: typeof Native.KeyboardScrollView = (props) => (
-  <ScrollView {...props} />
+  <ScrollView onFocus={revealFocusedField} onLayout={revealFocusedField} {...props} />
 );
 
 export const useIsKeyboardOpen: typeof Native.useIsKeyboardOpen = () =>

@@ -73,7 +73,7 @@ const HourCell = memo(function HourCell({
       ) : (
         <Text variant="caption">{timeOfDay}</Text>
       )}
-      <View className="h-9 justify-end">
+      <View className="h-8 justify-end">
         <View
           className="w-[22px] rounded-bar"
           style={{ height: `${barPct}%`, backgroundColor: tones[tone] }}

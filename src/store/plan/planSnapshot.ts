@@ -29,14 +29,15 @@ export function snapshotOf(
 ): PredictionSnapshot {
   const { coveragePct, modelVersion } = predictCoverage(inputs);
   const fetchedInputs = inputsFrom(plan.origins, 'fetched');
+  const isAllFetched = fetchedInputs.length === WEATHER_INPUTS.length;
   const keepsSetup = earlier?.setupId === plan.setupId;
   return {
     ...(earlier
       ? withInputs(earlier, inputs)
       : { ...inputs, predictedCoveragePct: coveragePct, modelVersion }),
-    weatherSource: fetchedInputs.length === WEATHER_INPUTS.length ? 'provider' : 'manual',
+    weatherSource: isAllFetched ? 'provider' : 'manual',
     typicalInputs: inputsFrom(plan.origins, 'typical'),
-    fetchedInputs,
+    fetchedInputs: isAllFetched ? [] : fetchedInputs,
     weatherAt: weatherTimeOf(plan),
     windDirectionDeg: plan.windDirectionDeg,
     setupId: keepsSetup ? earlier.setupId : (setup?.id ?? null),

@@ -19,22 +19,13 @@ import { ChartLabel } from '@/components/ui';
 import { colors, tones } from '@/theme';
 
 import { BAND_LOOKS } from '../CoverageFigure';
-
-export const PLOT = { left: 44, right: 16, top: 10, bottom: 128, height: 150 };
-const LEAST_TICK_GAP = 56;
+import { PLOT, type CurveAxis } from './curveAxis';
 
 export interface CurveProps {
   name: InputName;
   inputs: PredictionInputs;
   model: CoverageModel;
   secondModel?: CoverageModel;
-}
-
-interface Props extends CurveProps {
-  width: number;
-  /** From a stop's index to its place across the chart. */
-  xOf(stop: number): number;
-  currentStop: number;
 }
 
 export function CurveChart({
@@ -44,15 +35,15 @@ export function CurveChart({
   secondModel,
   width,
   xOf,
-  currentStop,
-}: Props): ReactNode {
+  ticks,
+}: CurveProps & CurveAxis): ReactNode {
   const stops = CURVE_STOPS[name];
   const curve = coverageCurve(model, inputs, name);
   const secondCurve = secondModel ? coverageCurve(secondModel, inputs, name) : [];
   const topPct = Math.max(30, 10 * Math.ceil(Math.max(...curve, ...secondCurve) / 10));
   // A square-root scale keeps the poor and fair bands readable under a curve that climbs to 100.
   const yOf = scalePow([0, topPct], [PLOT.bottom, PLOT.top]).exponent(topPct > 40 ? 0.5 : 1);
-  const pathOf = line<number>((_, stop) => xOf(stop), yOf).curve(
+  const pathOf = line<number>((_, index) => xOf(stops[index]!), yOf).curve(
     name === 'timeOfDay' ? curveStepAfter : curveLinear,
   );
 
@@ -61,9 +52,7 @@ export function CurveChart({
     ['fair', FAIR_BAND.fromPct, FAIR_BAND.toPct],
     ['good', FAIR_BAND.toPct, topPct],
   ];
-  const roundSteps = name === 'timeOfDay' ? [12, 24, 48] : [1, 2, 4, 5, 10, 20, 40];
-  const tickEvery = roundSteps.find((step) => xOf(step) - xOf(0) >= LEAST_TICK_GAP) ?? stops.length;
-  const [x, y] = [xOf(currentStop), yOf(shownPct(model, inputs))];
+  const [x, y] = [xOf(inputs[name]), yOf(shownPct(model, inputs))];
 
   return (
     <Svg width={width} height={PLOT.height}>
@@ -92,14 +81,11 @@ export function CurveChart({
           </ChartLabel>
         </Fragment>
       ))}
-      {stops.map(
-        (value, stop) =>
-          stop % tickEvery === 0 && (
-            <ChartLabel key={stop} x={xOf(stop)} y={PLOT.height - 4}>
-              {typeof value === 'number' ? formatNumber(value) : formatInput(name, value)}
-            </ChartLabel>
-          ),
-      )}
+      {ticks.map((value) => (
+        <ChartLabel key={String(value)} x={xOf(value)} y={PLOT.height - 4}>
+          {typeof value === 'number' ? formatNumber(value) : formatInput(name, value)}
+        </ChartLabel>
+      ))}
       {secondModel && (
         <Path
           d={pathOf(secondCurve) ?? ''}

@@ -5,10 +5,10 @@ import {
   formatInput,
   formatPct,
   inputLabel,
+  leastBy,
   shownPct,
   type InputValue,
 } from '@mistmark/domain';
-import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -16,7 +16,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { movableWithoutPointer } from '@/components/ui/keys';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
-import { CurveChart, PLOT, type CurveProps } from './CurveChart';
+import { curveAxis, PLOT } from './curveAxis';
+import { CurveChart, type CurveProps } from './CurveChart';
 
 export function CurveSlider({
   onChange,
@@ -26,13 +27,17 @@ export function CurveSlider({
   const [size, onLayout] = useMeasuredSize();
   const stops = CURVE_STOPS[name];
   const lastStop = stops.length - 1;
-  const xOf = scaleLinear([0, lastStop], [PLOT.left, (size?.width ?? 0) - PLOT.right]);
-  const currentStop = scaleLinear(stops.map(curveMagnitude), [...stops.keys()]).clamp(true)(
-    curveMagnitude(inputs[name]),
+  const axis = size && curveAxis(name, size.width);
+  const nearestStop = (distanceOf: (stop: InputValue) => number): InputValue =>
+    leastBy(stops, (stop) => Math.abs(distanceOf(stop)))!;
+  const currentStop = stops.indexOf(
+    nearestStop((stop) => curveMagnitude(stop) - curveMagnitude(inputs[name])),
   );
 
-  const moveTo = (stop: number): void => onChange(stops[clamp(Math.round(stop), 0, lastStop)]!);
-  const follow = ({ x }: { x: number }): void => moveTo(xOf.invert(x));
+  function follow({ x }: { x: number }): void {
+    const value = axis && nearestStop((stop) => axis.xOf(stop) - x);
+    if (value !== null && value !== inputs[name]) onChange(value);
+  }
   const dragOrTap = Gesture.Race(
     // Sideways only, so that the page can still be scrolled from here.
     Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onUpdate(follow),
@@ -47,13 +52,15 @@ export function CurveSlider({
         aria-label={`Coverage by ${inputLabel(name).toLowerCase()}`}
         aria-valuemin={0}
         aria-valuemax={lastStop}
-        aria-valuenow={Math.round(currentStop)}
+        aria-valuenow={currentStop}
         aria-valuetext={`${formatInput(name, inputs[name])}, ${formatPct(shownPct(model, inputs))}`}
-        {...movableWithoutPointer((dx, dy) => moveTo(currentStop + dx - dy))}
+        {...movableWithoutPointer((dx, dy) =>
+          onChange(stops[clamp(currentStop + dx - dy, 0, lastStop)]!),
+        )}
         onLayout={onLayout}
         style={{ height: PLOT.height }}
       >
-        {size && <CurveChart {...curve} width={size.width} xOf={xOf} currentStop={currentStop} />}
+        {axis && <CurveChart {...curve} {...axis} />}
       </View>
     </GestureDetector>
   );

@@ -46,7 +46,7 @@ function OpenTool({ tool, view }: PlanProps & Pick<Preferences, 'tool'>): ReactN
 export const ToolsPanel = memo(function ToolsPanel({ view }: PlanProps): ReactNode {
   const tool = useAppSelector((state) => state.preferences.tool);
   return (
-    <Panel surface="glass" order={3}>
+    <Panel surface="glass" order={3} className="gap-1.5 px-4 py-3">
       <ToolChoice tool={tool} />
       <OpenTool tool={tool} view={view} />
     </Panel>

@@ -6,12 +6,12 @@ import { FieldRow, Panel } from '@/components/ui';
 import { useAppStore } from '@/store/hooks';
 import { selectRecords } from '@/store/records/selectors';
 
-import { useFillIfEmpty } from './draftContext';
+import { useOpenDraft } from './draftContext';
 import { RememberingField } from './FormField';
 
 export function PeoplePanel(): ReactNode {
   const store = useAppStore();
-  const fillIfEmpty = useFillIfEmpty();
+  const { fill } = useOpenDraft();
   const licence = useWatch<FormValues, 'operatorLicence'>({ name: 'operatorLicence' }).trim();
 
   function fillOperator(name: string): void {
@@ -19,7 +19,7 @@ export function PeoplePanel(): ReactNode {
       const latest = selectRecords(store.getState()).find(
         ({ treatment }) => treatment[field] && foldText(treatment.operatorName) === foldText(name),
       );
-      fillIfEmpty(field, fieldText(latest?.treatment[field]));
+      fill(field, fieldText(latest?.treatment[field]));
     }
   }
 

@@ -18,28 +18,29 @@ import { FieldRow, Notice, SelectField, Text } from '@/components/ui';
 import { useAppSelector } from '@/store/hooks';
 import { selectProductMemory } from '@/store/records/memory';
 
-import { useFillIfEmpty, useOpenDraft } from './draftContext';
+import { useOpenDraft } from './draftContext';
 import { FormField } from './FormField';
 
 const UNIT_OPTIONS = RATE_UNITS.map((unit) => ({ label: unit, value: unit }));
 
 export function ProductFields({ index }: { index: number }): ReactNode {
   const path = `products.${index}` as const;
-  const { snapshot, openedWith } = useOpenDraft();
+  const { snapshot, openedWith, fill } = useOpenDraft();
   const { setValue, control } = useFormContext<FormValues>();
   const [pesticide = '', rateText, rateUnit] = useWatch({
     control,
     name: [`${path}.pesticide`, `${path}.rate`, `${path}.rateUnit`],
   });
   const products = useAppSelector((state) => selectProductMemory(state, 'pesticide'));
-  const fillIfEmpty = useFillIfEmpty();
 
   function fillFromLastUse(name: string): void {
     const last = productValuesOf(products.get(foldText(name))?.source);
-    fillIfEmpty(`${path}.activeConstituent`, last.activeConstituent);
-    fillIfEmpty(`${path}.unitPrice`, last.unitPrice);
+    fill(`${path}.activeConstituent`, last.activeConstituent);
+    fill(`${path}.unitPrice`, last.unitPrice);
+    // A withholding period depends on the crop too, so it is never recalled, only cleared.
+    if (name !== openedWith.values.products[index]?.pesticide) fill(`${path}.withholdingDays`, '');
     // A rate and its unit go in together or not at all.
-    if (fillIfEmpty(`${path}.rate`, last.rate)) setValue(`${path}.rateUnit`, last.rateUnit);
+    if (fill(`${path}.rate`, last.rate)) setValue(`${path}.rateUnit`, last.rateUnit);
   }
 
   const lastUse = products.get(foldText(pesticide))?.source;

@@ -13,19 +13,18 @@ import { Button, Panel, SelectField, Text } from '@/components/ui';
 import { useAppSelector } from '@/store/hooks';
 import { selectSetup, selectSetups } from '@/store/records/selectors';
 
-import { useFillIfEmpty, useOpenDraft } from './draftContext';
+import { useOpenDraft } from './draftContext';
 import { TankPlanTable } from './TankPlanTable';
 
 /** Names the machine. The settings that were predicted stay as they are. */
 function SetupField(): ReactNode {
-  const { snapshot, setSnapshot } = useOpenDraft();
+  const { snapshot, setSnapshot, fill } = useOpenDraft();
   const setups = useAppSelector(selectSetups);
-  const fillIfEmpty = useFillIfEmpty();
 
   function choose(setupId: string | null): void {
     const setupName = setups.find(({ id }) => id === setupId)?.name ?? null;
     setSnapshot({ ...snapshot, setupId, setupName });
-    fillIfEmpty('equipment', setupName ?? '');
+    fill('equipment', setupName ?? '');
   }
 
   const options = [

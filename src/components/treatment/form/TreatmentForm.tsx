@@ -20,6 +20,7 @@ import { ProductsPanel } from './ProductsPanel';
 import { TankPlanPanel } from './TankPlanPanel';
 import { useDraftForm } from './useDraftForm';
 import { useFieldFocus } from './useFieldFocus';
+import { useFillFromMemory } from './useFillFromMemory';
 import { useSubmitDraft } from './useSubmitDraft';
 
 export function TreatmentForm(draft: DraftFrame): ReactNode {
@@ -32,6 +33,7 @@ export function TreatmentForm(draft: DraftFrame): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const form = useDraftForm(draft.id);
   const focus = useFieldFocus(form);
+  const fill = useFillFromMemory(form, draft);
   const { submit, isSaving } = useSubmitDraft(draft.id, form, {
     goTo: focus.goTo,
     showTop: () => scroller.current?.scrollTo({ y: 0 }),
@@ -71,7 +73,7 @@ export function TreatmentForm(draft: DraftFrame): ReactNode {
   return (
     <Screen title="Treatment details" onBack={goBack} actions={actions}>
       <FormProvider {...form}>
-        <OpenDraftContext value={{ ...draft, ...focus, setSnapshot }}>
+        <OpenDraftContext value={{ ...draft, ...focus, fill, setSnapshot }}>
           <Columns
             ref={scroller}
             footer={footer}

@@ -1,16 +1,17 @@
 import { calendarDateSchema, type FormValues, type PredictionSnapshot } from '@mistmark/domain';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { requiredContext } from '@/contexts/requiredContext';
 import type { Draft } from '@/store/drafts/draft';
 
-import type { FieldName } from './fieldOrder';
 import type { FieldFocus } from './useFieldFocus';
+import type { FillFromMemory } from './useFillFromMemory';
 
 /** A draft without its typed values, which react-hook-form holds while the form is open. */
 export type DraftFrame = Omit<Draft, 'values'>;
 
 interface OpenDraft extends DraftFrame, FieldFocus {
+  fill: FillFromMemory;
   setSnapshot(snapshot: PredictionSnapshot): void;
 }
 
@@ -19,14 +20,4 @@ export const [OpenDraftContext, useOpenDraft] = requiredContext<OpenDraft>('The 
 /** Undefined while the date is empty or half typed. */
 export function useTreatmentDate(): string | undefined {
   return calendarDateSchema.safeParse(useWatch<FormValues>({ name: 'treatmentDate' })).data;
-}
-
-/** Fills a field from memory, but never over what was typed. Says whether it did. */
-export function useFillIfEmpty(): (name: FieldName, value: string) => boolean {
-  const { getValues, setValue } = useFormContext<FormValues>();
-  return (name, value) => {
-    const isEmpty = getValues(name).trim() === '';
-    if (isEmpty) setValue(name, value, { shouldValidate: true });
-    return isEmpty;
-  };
 }

@@ -32,6 +32,14 @@ export const TreatmentRow = memo(function TreatmentRow({
   ];
   const badge = complianceBadge(treatment, today);
   const sync = SYNC_LOOKS[record.syncState];
+  const syncTag = (
+    <View className="flex-row items-center gap-1.5" style={{ minWidth: 80 * textScale }}>
+      <Icon icon={sync.icon} tone={sync.tone} size={18} />
+      <Text variant="caption" tone={sync.tone}>
+        {sync.label}
+      </Text>
+    </View>
+  );
 
   return (
     <Pressable
@@ -45,7 +53,10 @@ export const TreatmentRow = memo(function TreatmentRow({
           {treatment.jobId}
           <Text> · {products}</Text>
         </Text>
-        <Text variant="caption">{date}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-4">
+          <Text variant="caption">{date}</Text>
+          {!isWide && syncTag}
+        </View>
         {syncError !== undefined && (
           <Text variant="caption" tone="red">
             {syncError}
@@ -53,22 +64,18 @@ export const TreatmentRow = memo(function TreatmentRow({
         )}
       </View>
       <View
-        className={`flex-row flex-wrap items-center gap-y-2 ${isWide ? 'gap-x-10' : 'gap-x-3'}`}
+        className={`flex-row flex-wrap items-center gap-y-2 ${isWide ? 'gap-x-10' : 'gap-x-2'}`}
       >
-        <Figure label="Predicted" value={predicted} className="min-w-[72px]" />
-        <Figure label="Actual mean" value={actual} className="grow" />
-        <View
-          className={isWide ? 'flex-row items-center justify-between' : 'items-end gap-1'}
-          style={{ minWidth: (isWide ? 260 : 140) * textScale }}
-        >
+        <Figure
+          label="Predicted"
+          value={predicted}
+          className={isPhone ? 'min-w-[74px]' : 'min-w-24'}
+        />
+        <Figure label="Actual mean" value={actual} className={isPhone ? 'grow' : 'min-w-24'} />
+        <View className="items-start" style={!isPhone && { minWidth: 156 * textScale }}>
           <ComplianceTag {...badge} />
-          <View className="flex-row items-center gap-1.5 px-1">
-            <Icon icon={sync.icon} tone={sync.tone} size={18} />
-            <Text variant="caption" tone={sync.tone}>
-              {sync.label}
-            </Text>
-          </View>
         </View>
+        {isWide && syncTag}
       </View>
       {!isPhone && <Icon icon="chevron-right" />}
     </Pressable>
