@@ -14,11 +14,12 @@ import { useBundledFonts } from '@/hooks/useBundledFonts';
 import { SessionGate } from '@/navigators/SessionGate';
 
 // Offline, a call fails at once. It must not wait, and then change a field an hour later.
-const NEVER_WAIT = { networkMode: 'always', retry: false } as const;
+// Nothing is cached past its screen: what is worth keeping goes in the user's own store.
+const CALLS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
 
 export function App(): ReactNode {
   const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: NEVER_WAIT, mutations: NEVER_WAIT } }),
+    () => new QueryClient({ defaultOptions: { queries: CALLS, mutations: CALLS } }),
   );
   const areFontsSettled = useBundledFonts();
 

@@ -1,13 +1,11 @@
-import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { text } from 'node:stream/consumers';
 
-import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
-import { createBackend, statusOf } from '../src/services/backend';
+import { startInbox } from './helpers/inbox';
 import { startProductionServer } from './helpers/productionServer';
 import { throwawayDatabase } from './helpers/testServer';
+import { createBackend, statusOf } from '../src/services/backend';
 
 const database = await throwawayDatabase();
 afterAll(() => database.drop());
@@ -19,20 +17,14 @@ async function start(settings = {}) {
 }
 
 test('signs in with a code sent over SMTP, logs no secret, and stops cleanly', async () => {
-  const inbox = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    onData: (stream, { envelope }, done) =>
-      text(stream).then((mail) => done(void inbox.push({ to: envelope.rcptTo[0].address, mail }))),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtp.close());
-  const server = await start({ SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` });
+  const inbox = await startInbox();
+  onTestFinished(inbox.close);
+  const server = await start({ SMTP_URL: inbox.url });
 
-  await createBackend({ baseURL: server.url }).requestCode('grower@example.com');
-  const [, code] = /code is (\d{8})/.exec(inbox[0].mail);
-  const { token, user } = await createBackend({ baseURL: server.url }).signIn(inbox[0].to, code);
+  const signedOut = createBackend({ baseURL: server.url });
+  await signedOut.requestCode('grower@example.com');
+  const code = inbox.codes.get('grower@example.com');
+  const { token, user } = await signedOut.signIn('grower@example.com', code);
   expect(user.authSubject).toBe('grower@example.com');
 
   const backend = createBackend({ baseURL: server.url, token });

@@ -1,6 +1,5 @@
 import type { Pixels } from '@mistmark/domain';
 import { randomLcg } from 'd3-random';
-import sharp, { type Sharp } from 'sharp';
 
 type Rgb = readonly [number, number, number];
 
@@ -90,8 +89,4 @@ export function drawCard(scene: CardScene): DrawnCard {
     );
   });
   return { data, width, height, stainedPct: (100 * stainedCount) / stained.length };
-}
-
-export function cardImage({ data, width, height }: Pixels): Sharp {
-  return sharp(data, { raw: { width, height, channels: 4 } });
 }

@@ -1,6 +1,6 @@
 import { calendarDateOf } from '@mistmark/domain';
 
-import { cardImage, drawCard } from './drawCard';
+import { cardImage } from './cardImage';
 import { sampleSeason } from './season';
 import { findOrCreateUser } from '../../server/src/auth/users';
 import { storePhoto } from '../../server/src/images/photos';
@@ -30,11 +30,11 @@ export async function seedSampleUser(parts: ServerParts, email: string): Promise
   await pushChanges(parts, userId, changes);
   for (const [seed, { type, row }] of changes.entries()) {
     if (type !== 'card') continue;
-    const card = drawCard({ coveragePct: row.actualCoveragePct ?? 0, stain: 'navy', seed });
+    const card = cardImage({ coveragePct: row.actualCoveragePct ?? 0, stain: 'navy', seed });
     await storePhoto(
       parts,
       { userId, cardId: row.id },
-      { media_type: 'image/jpeg', bytes: await cardImage(card).jpeg().toBuffer() },
+      { media_type: 'image/jpeg', bytes: await card.jpeg().toBuffer() },
     );
   }
 }

@@ -75,7 +75,6 @@ export function useCardCapture(card: LocalCard): CardCapture {
   const [work, setWork] = useState<Work | null>(null);
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (step: () => Promise<Work | null>) => step().then(setWork),
-    gcTime: 0,
   });
   const { save, isSaving } = useSave();
 

@@ -13,7 +13,7 @@ export function useCardPhoto(card: LocalCard): { uri: string | null; isLoading: 
     // A photo that was taken here stays the same one when its upload gives it a key.
     queryKey: ['photo', userId, card.id, card.localImageUri ?? card.imageKey],
     queryFn: () => store.dispatch(findPhoto(card)),
-    gcTime: 0,
+
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
   });
   return { uri: data, isLoading };

@@ -1,4 +1,4 @@
-import { MINUTE_MS, roughPosition, type Position } from '@mistmark/domain';
+import { roughPosition, type Position } from '@mistmark/domain';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/account';
@@ -28,7 +28,7 @@ export function useForecastRefresh(): ForecastRefresh {
       const position = roughPosition(known ?? (await findPosition('rough')));
       const forecast = await queryClient.fetchQuery({
         queryKey: ['forecast', position],
-        staleTime: MINUTE_MS,
+
         queryFn: async (): Promise<Forecast> => ({
           ...(await backend.hourlyWeather(position)),
           position,

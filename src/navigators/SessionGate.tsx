@@ -17,7 +17,10 @@ export function SessionGate({ isReady }: { isReady: boolean }): ReactNode {
   const [session] = useState(() => createSession(setState));
   const hasSomethingToShow = isReady && state.status !== 'opening';
 
-  useEffect(() => void session.open(), [session]);
+  useEffect(() => {
+    void session.open();
+    return session.close;
+  }, [session]);
   useEffect(() => {
     if (hasSomethingToShow) void SplashScreen.hideAsync();
   }, [hasSomethingToShow]);

@@ -45,7 +45,7 @@ export async function openStore(services: StoreServices): Promise<OpenStore> {
     async written() {
       // flush() resolves even when the write failed.
       await persistor.flush();
-      if (isFailing()) throw new Error('The store could not be written');
+      if (isFailing() || engine.isClosed) throw new Error('The store could not be written');
     },
   };
   const store = configureStore({
@@ -61,5 +61,5 @@ export async function openStore(services: StoreServices): Promise<OpenStore> {
   );
 
   releaseUnusedPhotos(store, extraArgument);
-  return { ...extraArgument, store, close: engine.close };
+  return { ...extraArgument, store, close: () => void (engine.isClosed = true) };
 }

@@ -22,6 +22,7 @@ export interface SessionActions {
   open(options?: { takeOver?: boolean; repair?: boolean }): Promise<void>;
   signIn(reply: SignInReply): Promise<void>;
   signOut(): Promise<void>;
+  close(): void;
 }
 
 export const MAY_BE_SHARED: boolean = Platform.OS === 'web';
@@ -39,9 +40,13 @@ export function createSession(show: (state: SessionState) => void): SessionActio
     return account;
   }
 
-  function onLost(): void {
+  function close(): void {
     turn += 1;
     detach()?.close();
+  }
+
+  function onLost(): void {
+    close();
     show({ status: 'inAnotherTab' });
   }
 
@@ -81,6 +86,7 @@ export function createSession(show: (state: SessionState) => void): SessionActio
 
   return {
     open,
+    close,
     async signIn(reply) {
       await saveSignIn(reply);
       await open();

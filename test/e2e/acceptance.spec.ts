@@ -1,6 +1,6 @@
-import { tones } from '../../src/theme';
 import { cardOnSoil, cardPhoto, cropTo, figureOf, openPlacedCard } from './cropping';
 import { expect, test } from './fixtures';
+import { tones } from '../../src/theme';
 
 const asRgb = (hex) =>
   `rgb(${hex

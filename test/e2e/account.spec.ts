@@ -1,5 +1,5 @@
-import { newEmail } from '../helpers/testServer';
 import { expect, test } from './fixtures';
+import { newEmail } from '../helpers/testServer';
 
 test('sign-in explains being offline, a failure and a wrong code, and offers a retry', async ({
   visitor,

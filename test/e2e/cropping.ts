@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
-import { cardImage, drawCard } from '../../dev/sample/drawCard';
+import { cardImage } from '../../dev/sample/cardImage';
 import { aCard } from '../helpers/rows';
 
-export const cardPhoto = (scene) => cardImage(drawCard(scene)).png().toBuffer();
+export const cardPhoto = (scene) => cardImage(scene).png().toBuffer();
 
 /** A photo of a card lying on soil, with the card filling `area`. */
 export async function cardOnSoil(coveragePct, { width, height }, area) {

@@ -1,6 +1,6 @@
-import { aSetup } from '../helpers/rows';
 import { expect, test, TODAY } from './fixtures';
 import { CHECK_5_DETAILS } from './grower';
+import { aSetup } from '../helpers/rows';
 
 test('a repeat job is a complete record in four taps and no typing', async ({
   visitor: grower,

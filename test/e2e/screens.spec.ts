@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './fixtures';
-import { cardImage, drawCard } from '../../dev/sample/drawCard';
+import { cardImage } from '../../dev/sample/cardImage';
 import { seedSampleUser } from '../../dev/sample/seedSampleUser';
 
 const SIZES = {
@@ -97,9 +97,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
       await grower.tap('Save card', /^Row 12 north/);
       await check('capture');
       await grower.pickPhoto(
-        await cardImage(
-          drawCard({ coveragePct: 18, stain: 'navy', tiltDeg: 3, width: 1200, height: 800 }),
-        )
+        await cardImage({ coveragePct: 18, stain: 'navy', tiltDeg: 3, width: 1200, height: 800 })
           .jpeg()
           .toBuffer(),
       );

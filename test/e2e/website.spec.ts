@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { readCsv } from '../helpers/readCsv';
 import { expect, test } from './fixtures';
+import { readCsv } from '../helpers/readCsv';
 
 test('each screen has an address, and Back, Forward and reload work', async ({
   grower,

@@ -1,12 +1,12 @@
 import { formValuesOf, snapshotSchema } from '@mistmark/domain';
 import { v7 as uuid } from 'uuid';
 
+import { SAMPLE_USER } from './memorySyncServer';
+import { aRecord } from './rows';
 import { openStore } from '../../src/store/openStore';
 import { selectRecords } from '../../src/store/records/selectors';
 import { saveTreatment } from '../../src/store/records/treatmentEdits';
 import { runSync } from '../../src/store/sync/runSync';
-import { SAMPLE_USER } from './memorySyncServer';
-import { aRecord } from './rows';
 
 export function memoryStorage() {
   const storage = {

@@ -44,6 +44,7 @@ export async function startMemoryServer() {
       more: false,
       epoch: server.epoch,
     }),
+    '/cards/:id/image': () => ({ imageKey: 'stored' }),
     '/weather': () => ({ temperatureC: 21, humidityPct: 58, windKmh: 9 }),
   };
 
@@ -59,7 +60,7 @@ export async function startMemoryServer() {
     if (server.fault === 'portal') return response.end('<html>Log in to the hotel Wi-Fi</html>');
     const answer = server.fault
       ? { error: 'fault', message: `The server answered ${server.fault}.` }
-      : answers[path]?.(call);
+      : answers[path.replace(/[\da-f-]{36}/, ':id')]?.(call);
     const status = server.fault ?? (answer ? 200 : 204);
     await server.delay?.(call);
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(answer));
@@ -67,6 +68,7 @@ export async function startMemoryServer() {
   await once(http, 'listening');
 
   return Object.assign(server, {
+    push,
     url: `http://127.0.0.1:${http.address().port}`,
     stop: () => http.close().closeAllConnections(),
   });

@@ -1,21 +1,21 @@
 import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 
-import { cardImage, drawCard } from '../../dev/sample/drawCard';
+import { runSchedule, startSimulationServer } from './simulation';
+import { cardImage } from '../../dev/sample/cardImage';
+import { purgeExpiredRecords } from '../../server/src/retention/purge';
 import { createBackend } from '../../src/services/backend';
 import { attachPhoto, changeCard, placeCard } from '../../src/store/records/cardEdits';
+import { deleteTreatment } from '../../src/store/records/treatmentEdits';
 import { findPhoto } from '../../src/store/sync/photos';
 import { selectBacklog } from '../../src/store/sync/queue';
-import { purgeExpiredRecords } from '../../server/src/retention/purge';
-import { deleteTreatment } from '../../src/store/records/treatmentEdits';
 import { openDevice } from '../helpers/device';
-import { runSchedule, startSimulationServer } from './simulation';
 
 const server = await startSimulationServer();
 afterAll(() => server.stop());
 
 const [firstPhoto, secondPhoto] = await Promise.all(
-  [10, 30].map((coveragePct) => cardImage(drawCard({ coveragePct })).jpeg().toBuffer()),
+  [10, 30].map((coveragePct) => cardImage({ coveragePct }).jpeg().toBuffer()),
 );
 const cardOn = (device) => device.records()[0].cards[0];
 const photograph = (device, photo) => device.dispatch(attachPhoto(cardOn(device), photo));

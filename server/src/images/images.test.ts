@@ -4,18 +4,14 @@ import { API_LIMITS } from '@mistmark/domain';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 
-import { cardImage, drawCard } from '../../../dev/sample/drawCard';
+import { cardImage } from '../../../dev/sample/cardImage';
 import { photoForm } from '../../../test/helpers/photoForm';
 import { aCard } from '../../../test/helpers/rows';
 import { suiteServer } from '../../../test/helpers/suiteServer';
 
 const server = await suiteServer();
-const jpeg = await cardImage(drawCard({ coveragePct: 20 }))
-  .jpeg()
-  .toBuffer();
-const png = await cardImage(drawCard({ coveragePct: 5 }))
-  .png()
-  .toBuffer();
+const jpeg = await cardImage({ coveragePct: 20 }).jpeg().toBuffer();
+const png = await cardImage({ coveragePct: 5 }).png().toBuffer();
 
 let grower, card;
 beforeEach(async () => {

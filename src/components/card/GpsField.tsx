@@ -15,7 +15,6 @@ export function GpsField(): ReactNode {
   const { data: isDenied, refetch } = useQuery({
     queryKey: ['is location denied'],
     queryFn: isLocationDenied,
-    gcTime: 0,
   });
   const { mutate, isPending, isError } = useMutation({
     mutationFn: () => findPosition('exact'),

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
+import { setAsideDamage } from './setAsideDamage';
 import { sampleSeason } from '../../../dev/sample/season';
 import { anyDetails, anyInputs } from '../../../test/helpers/arbitraries';
 import { memoryStorage, openDevice } from '../../../test/helpers/device';
@@ -12,7 +13,6 @@ import { planActions } from '../plan/planSlice';
 import { withDeviceFields } from '../records/localRows';
 import { rowsPut } from '../records/reducers';
 import { cursorMoved } from '../sync/cursorSlice';
-import { setAsideDamage } from './setAsideDamage';
 
 // redux-persist reports each failed read and write on the console.
 vi.spyOn(console, 'error').mockImplementation(() => {});

@@ -36,7 +36,8 @@ function valuesAt(keys: readonly string[], state: State): Map<string, unknown> {
 }
 
 export interface SplitStorage extends Storage {
-  close(): void;
+  /** Once set, nothing more is written. */
+  isClosed: boolean;
 }
 
 /** A redux-persist engine that keeps one state under many small keys, and writes only those that changed. */
@@ -46,12 +47,11 @@ export function splitStorage(
   onWritten: () => void,
 ): SplitStorage {
   let latest: State = {};
-  let isClosed = false;
+
   let queue: Promise<unknown> = Promise.resolve();
   const unwritten = new Set<string>();
 
   async function writeUnwritten(): Promise<void> {
-    if (isClosed) throw new Error('The store is closed');
     const [keys, state] = [[...unwritten], latest];
     unwritten.clear();
     try {
@@ -63,7 +63,7 @@ export function splitStorage(
           prefix + key,
           JSON.stringify(value),
         ]);
-        if (entries.length > 0) await storage.writeAll(entries);
+        if (entries.length > 0 && !engine.isClosed) await storage.writeAll(entries);
       }
     } catch (error) {
       keys.forEach((key) => unwritten.add(key));
@@ -72,8 +72,8 @@ export function splitStorage(
     onWritten();
   }
 
-  return {
-    close: () => void (isClosed = true),
+  const engine: SplitStorage = {
+    isClosed: false,
     async getItem(): Promise<State> {
       for (const [key, text] of await storage.readAll(prefix)) {
         const [slice = '', shard] = key.slice(prefix.length).split('/');
@@ -91,4 +91,5 @@ export function splitStorage(
     },
     removeItem: () => Promise.reject(new Error('A grower’s store is never purged')),
   };
+  return engine;
 }

@@ -2,12 +2,12 @@ import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest'
 
 import { createBackend } from '@/services/backend';
 
+import { forgetSynced, selectBacklog } from './queue';
+import { startSyncing } from './scheduler';
 import { openDevice } from '../../../test/helpers/device';
 import { startMemoryServer } from '../../../test/helpers/memorySyncServer';
 import { aRecord, changesOf } from '../../../test/helpers/rows';
 import { deleteTreatment } from '../records/treatmentEdits';
-import { forgetSynced, selectBacklog } from './queue';
-import { startSyncing } from './scheduler';
 
 let server, device, onRefused;
 beforeEach(async () => {
