@@ -1,3 +1,5 @@
+import { constants as zlib } from 'node:zlib';
+
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, {
@@ -59,7 +61,11 @@ export async function buildApp(
     throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   });
 
-  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 5 } },
+  });
   if (website) await app.register(website);
   await app.register(async (api) => {
     // A shared browser must not keep one account's replies for the next person.

@@ -11,6 +11,7 @@ import { TreatmentDetailScreen } from '@/screens/TreatmentDetailScreen';
 import { TreatmentFormScreen } from '@/screens/TreatmentFormScreen';
 
 import { CONTAINER_LOOK } from './navigationTheme';
+import { KEEP_LAYOUT_BENEATH, Page } from './Page';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { SIGNED_IN_LINKS } from './webLinks';
@@ -21,11 +22,13 @@ export function RootStack(): ReactNode {
   return (
     <NavigationContainer {...CONTAINER_LOOK} linking={SIGNED_IN_LINKS}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...KEEP_LAYOUT_BENEATH }}
         screenLayout={({ navigation, children }) => (
-          <CrashBoundary onGoHome={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}>
-            {children}
-          </CrashBoundary>
+          <Page>
+            <CrashBoundary onGoHome={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}>
+              {children}
+            </CrashBoundary>
+          </Page>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

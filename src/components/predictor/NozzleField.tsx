@@ -1,5 +1,5 @@
 import { inputLabel, NOZZLE_SIZES, type NozzleSize } from '@mistmark/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ChipChoice, Field, type ChoiceProps } from '@/components/ui';
 import { nozzleColors } from '@/theme';
@@ -11,10 +11,12 @@ const OPTIONS = NOZZLE_SIZES.map((value) => ({
   dotColor: nozzleColors[value],
 }));
 
-export function NozzleField(props: Pick<ChoiceProps<NozzleSize>, 'value' | 'onChange'>): ReactNode {
+export const NozzleField = memo(function NozzleField(
+  props: Pick<ChoiceProps<NozzleSize>, 'value' | 'onChange'>,
+): ReactNode {
   return (
     <Field label={LABEL}>
       <ChipChoice {...props} label={LABEL} options={OPTIONS} chipClassName="h-12 flex-1" />
     </Field>
   );
-}
+});

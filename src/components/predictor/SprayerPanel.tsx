@@ -1,5 +1,5 @@
-import { formatNearbyDate, inputLabel } from '@mistmark/domain';
-import type { ReactNode } from 'react';
+import { formatNearbyDate, inputLabel, type NozzleSize } from '@mistmark/domain';
+import { useCallback, type ReactNode } from 'react';
 
 import { DateTimeField, FieldRow, Panel, SwitchField } from '@/components/ui';
 import type { PlanProps } from '@/hooks/usePlanView';
@@ -12,6 +12,14 @@ import { NozzleField } from './NozzleField';
 export function SprayerPanel({ view }: PlanProps): ReactNode {
   const { plan, send } = view;
   const setTime = useSetTime(plan.sprayDate, send);
+  const setNozzle = useCallback(
+    (nozzleSize: NozzleSize) => send(planActions.settingsApplied({ nozzleSize })),
+    [send],
+  );
+  const setAdjuvant = useCallback(
+    (adjuvant: boolean) => send(planActions.settingsApplied({ adjuvant })),
+    [send],
+  );
   const followsClock = plan.timeOfDay === null;
   return (
     <Panel title="Sprayer" surface="glass" order={1}>
@@ -19,15 +27,8 @@ export function SprayerPanel({ view }: PlanProps): ReactNode {
         <InputStepper {...stepperProps(view, 'volumeLHa')} />
         <InputStepper {...stepperProps(view, 'speedKmh')} />
         <InputStepper {...stepperProps(view, 'boomHeightCm')} />
-        <NozzleField
-          value={plan.nozzleSize}
-          onChange={(nozzleSize) => send(planActions.settingsApplied({ nozzleSize }))}
-        />
-        <SwitchField
-          label={inputLabel('adjuvant')}
-          value={plan.adjuvant}
-          onChange={(adjuvant) => send(planActions.settingsApplied({ adjuvant }))}
-        />
+        <NozzleField value={plan.nozzleSize} onChange={setNozzle} />
+        <SwitchField label={inputLabel('adjuvant')} value={plan.adjuvant} onChange={setAdjuvant} />
         <DateTimeField
           label={inputLabel('timeOfDay')}
           mode="time"

@@ -1,11 +1,12 @@
 import { predictCoverage, type PredictionInputs } from '@mistmark/domain';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SetupPicker } from '@/components/setup/SetupPicker';
 import { Button, Columns, Screen } from '@/components/ui';
 import { PlanBackdrop } from '@/components/weather/PlanBackdrop';
 import { WeatherPanel } from '@/components/weather/WeatherPanel';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import type { PlanProps } from '@/hooks/usePlanView';
 
@@ -28,7 +29,7 @@ export function Workbench({ title, view, banner, onBack, onEditSetup, onSave }: 
   const { inputs, pinnedInputs } = view;
   const { isWide } = useLayout();
   // The figure and the fields change at once. Advice and tools follow, and never hold them up.
-  const settledView = useDeferredValue(view);
+  const settledView = useAfterPaint(view);
 
   const reading = {
     coveragePct: inputs && predictCoverage(inputs).coveragePct,

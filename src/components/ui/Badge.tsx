@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/theme';
@@ -6,7 +6,7 @@ import type { Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function Badge({
+export const Badge = memo(function Badge({
   label,
   tone,
   icon,
@@ -23,4 +23,4 @@ export function Badge({
       </Text>
     </View>
   );
-}
+});

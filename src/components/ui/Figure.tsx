@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
 
-export function Figure({
+export const Figure = memo(function Figure({
   label,
   value,
   className,
@@ -18,4 +18,4 @@ export function Figure({
       <Text variant="figure">{value}</Text>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Field, fieldBoxClass } from './Field';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** The whole box is the switch: the platform's own is too small a target in a moving cab. */
-export function SwitchField({ label, value, onChange }: Props): ReactNode {
+export const SwitchField = memo(function SwitchField({ label, value, onChange }: Props): ReactNode {
   const toggle = (): void => onChange(!value);
   return (
     <Field label={label}>
@@ -33,4 +33,4 @@ export function SwitchField({ label, value, onChange }: Props): ReactNode {
       </Pressable>
     </Field>
   );
-}
+});
