@@ -7,34 +7,45 @@ import { VerdictRow } from '@/components/weather/VerdictRow';
 import { useLayout } from '@/hooks/useLayout';
 import type { PlanProps } from '@/hooks/usePlanView';
 
-import { CoverageFigure, gaugeNote, type GaugeReading } from './CoverageFigure';
+import { CoverageFigure } from './CoverageFigure';
 import { PinButton } from './PinButton';
+import { SaveButton } from './SaveButton';
+import { useGaugeReading } from './useGaugeReading';
+
+function GaugeReading(): ReactNode {
+  const { coveragePct, note } = useGaugeReading();
+  return (
+    <View className="flex-1">
+      <CoverageFigure coveragePct={coveragePct} />
+      {note !== null && (
+        <Text variant="caption" tone="plain" className="pb-1">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 /** Stays above the scrolling inputs when the columns stack, with the verdict and Save. */
-export function CompactGauge({
-  view,
-  children,
-  ...reading
-}: GaugeReading & PlanProps & { children: ReactNode }): ReactNode {
+export function CompactGauge({ view }: PlanProps): ReactNode {
   const { isPhone } = useLayout();
-  const isCramped = useIsKeyboardOpen() && isPhone;
-  const note = gaugeNote(reading);
+  const isKeyboardOpen = useIsKeyboardOpen();
   return (
     <View className="pb-3">
       <Panel surface="glass" className="px-4 py-1">
-        <View className="min-h-16 flex-row items-center gap-2">
-          <View className="flex-1">
-            <CoverageFigure coveragePct={reading.coveragePct} />
-          </View>
-          {!isPhone && <PinButton view={view} />}
-          {children}
+        <View className="min-h-16 flex-row items-center gap-3">
+          <GaugeReading />
+          {!isPhone && (
+            <>
+              <View className="w-[42%]">
+                <VerdictRow view={view} />
+              </View>
+              <PinButton view={view} />
+            </>
+          )}
+          <SaveButton className="min-w-20" />
         </View>
-        {note !== null && (
-          <Text variant="caption" tone="plain" className="pb-1">
-            {note}
-          </Text>
-        )}
-        {!isCramped && (
+        {isPhone && !isKeyboardOpen && (
           <View className="border-t border-line">
             <VerdictRow view={view} />
           </View>

@@ -1,4 +1,4 @@
-import { bandOf, formatPct, formatPoints, type Band } from '@mistmark/domain';
+import { bandOf, formatPct, type Band } from '@mistmark/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,23 +11,12 @@ export const BAND_LOOKS: Record<Band, { label: string; tone: Tone }> = {
   good: { label: 'Good', tone: 'green' },
 };
 
-export interface GaugeReading {
-  /** Null while an input is empty or out of range. */
+interface Props {
   coveragePct: number | null;
-  pinnedPct: number | null;
+  isHero?: boolean;
 }
 
-export function gaugeNote({ coveragePct, pinnedPct }: GaugeReading): string | null {
-  if (coveragePct === null) return 'Fix the marked input to see a figure';
-  return pinnedPct === null
-    ? null
-    : `${formatPoints(coveragePct - pinnedPct)} on pinned ${formatPct(pinnedPct)}`;
-}
-
-export function CoverageFigure({
-  coveragePct,
-  isHero = false,
-}: Pick<GaugeReading, 'coveragePct'> & { isHero?: boolean }): ReactNode {
+export function CoverageFigure({ coveragePct, isHero = false }: Props): ReactNode {
   const spoken =
     coveragePct === null ? 'not available' : `${formatPct(coveragePct)}, ${bandOf(coveragePct)}`;
   return (

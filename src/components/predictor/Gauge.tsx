@@ -9,7 +9,8 @@ import Svg, { Path } from 'react-native-svg';
 import { Panel, Text } from '@/components/ui';
 import { tones } from '@/theme';
 
-import { BAND_LOOKS, CoverageFigure, gaugeNote, type GaugeReading } from './CoverageFigure';
+import { BAND_LOOKS, CoverageFigure } from './CoverageFigure';
+import { useGaugeReading } from './useGaugeReading';
 
 const DIAMETER = 300;
 
@@ -68,11 +69,10 @@ function Marker({ coveragePct }: { coveragePct: number }): ReactNode {
   );
 }
 
-export const Gauge = memo(function Gauge(reading: GaugeReading): ReactNode {
-  const { coveragePct } = reading;
+function GaugeReading(): ReactNode {
+  const { coveragePct, note } = useGaugeReading();
   return (
-    <Panel surface="thinGlass" className="items-center gap-2 py-4">
-      <Text variant="section">Predicted coverage</Text>
+    <>
       <View className="h-[232px] w-[300px] items-center overflow-hidden pt-[82px]">
         <View aria-hidden className="absolute top-0">
           <Dial lit={coveragePct === null ? null : bandOf(coveragePct)} />
@@ -81,8 +81,17 @@ export const Gauge = memo(function Gauge(reading: GaugeReading): ReactNode {
         <CoverageFigure coveragePct={coveragePct} isHero />
       </View>
       <Text variant="hint" tone="plain" className="px-4 text-center">
-        {gaugeNote(reading) ?? `Fair from ${FAIR_BAND.fromPct} %, good above ${FAIR_BAND.toPct} %`}
+        {note ?? `Fair from ${FAIR_BAND.fromPct} %, good above ${FAIR_BAND.toPct} %`}
       </Text>
+    </>
+  );
+}
+
+export const Gauge = memo(function Gauge(): ReactNode {
+  return (
+    <Panel surface="thinGlass" className="items-center gap-2 py-4">
+      <Text variant="section">Predicted coverage</Text>
+      <GaugeReading />
     </Panel>
   );
 });

@@ -1,37 +1,32 @@
 import { NUMERIC_INPUTS, type NumericInput } from '@mistmark/domain';
-import { memo, useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { Stepper } from '@/components/ui';
-import type { PlanView } from '@/hooks/usePlanView';
-import { planActions, type SendToPlan } from '@/store/plan/planSlice';
+import { planActions } from '@/store/plan/planSlice';
 
-interface Props {
-  name: NumericInput;
-  text: string;
-  error: string | undefined;
-  send: SendToPlan;
-  aside?: string;
-}
+import { useLivePlan } from './livePlan';
 
-/** Only one input's own share of the plan, so that changing it draws no other again. */
-export function stepperProps({ plan, errors, send }: PlanView, name: NumericInput): Props {
-  return { name, text: plan.text[name], error: errors[name], send };
-}
-
-export const InputStepper = memo(function InputStepper({ name, send, ...field }: Props): ReactNode {
+export function InputStepper({ name, aside }: { name: NumericInput; aside?: string }): ReactNode {
+  const { plan, errors, send } = useLivePlan();
   const { label, unit, min } = NUMERIC_INPUTS[name];
-  const step = useCallback(
+  const handleStep = useCallback(
     (direction: 1 | -1) => send(planActions.stepped({ name, direction })),
+    [name, send],
+  );
+  const handleChangeText = useCallback(
+    (text: string) => send(planActions.typed({ name, text })),
     [name, send],
   );
   return (
     <Stepper
-      {...field}
       label={label}
+      aside={aside}
       unit={unit}
       isSigned={min < 0}
-      onStep={step}
-      onChangeText={(text) => send(planActions.typed({ name, text }))}
+      text={plan.text[name]}
+      error={errors[name]}
+      onStep={handleStep}
+      onChangeText={handleChangeText}
     />
   );
-});
+}

@@ -1,43 +1,63 @@
 import { formatNearbyDate, inputLabel, type NozzleSize } from '@mistmark/domain';
-import { useCallback, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 
 import { DateTimeField, FieldRow, Panel, SwitchField } from '@/components/ui';
-import type { PlanProps } from '@/hooks/usePlanView';
 import { useSetTime } from '@/hooks/useSetTime';
 import { planActions } from '@/store/plan/planSlice';
 
-import { InputStepper, stepperProps } from './InputStepper';
+import { InputStepper } from './InputStepper';
+import { useLivePlan } from './livePlan';
 import { NozzleField } from './NozzleField';
 
-export function SprayerPanel({ view }: PlanProps): ReactNode {
-  const { plan, send } = view;
-  const setTime = useSetTime(plan.sprayDate, send);
-  const setNozzle = useCallback(
+function NozzleInput(): ReactNode {
+  const { plan, send } = useLivePlan();
+  const setNozzleSize = useCallback(
     (nozzleSize: NozzleSize) => send(planActions.settingsApplied({ nozzleSize })),
     [send],
   );
+  return <NozzleField value={plan.nozzleSize} onChange={setNozzleSize} />;
+}
+
+function AdjuvantInput(): ReactNode {
+  const { plan, send } = useLivePlan();
   const setAdjuvant = useCallback(
     (adjuvant: boolean) => send(planActions.settingsApplied({ adjuvant })),
     [send],
   );
-  const followsClock = plan.timeOfDay === null;
+  return (
+    <SwitchField label={inputLabel('adjuvant')} value={plan.adjuvant} onChange={setAdjuvant} />
+  );
+}
+
+const MemoizedDateTimeField = memo(DateTimeField);
+
+function TimeInput(): ReactNode {
+  const { plan, send, timeOfDay, date, today } = useLivePlan();
+  const setTime = useSetTime(plan.sprayDate, send);
+  const usesCurrentTime = plan.timeOfDay === null;
+  return (
+    <MemoizedDateTimeField
+      label={inputLabel('timeOfDay')}
+      mode="time"
+      value={timeOfDay}
+      onChange={setTime}
+      aside={usesCurrentTime ? 'now' : formatNearbyDate(date, today)}
+      clearLabel={usesCurrentTime ? undefined : 'Now'}
+    />
+  );
+}
+
+export const SprayerPanel = memo(function SprayerPanel(): ReactNode {
   return (
     <Panel title="Sprayer" surface="glass" order={1}>
       <FieldRow least={190}>
-        <InputStepper {...stepperProps(view, 'volumeLHa')} />
-        <InputStepper {...stepperProps(view, 'speedKmh')} />
-        <InputStepper {...stepperProps(view, 'boomHeightCm')} />
-        <NozzleField value={plan.nozzleSize} onChange={setNozzle} />
-        <SwitchField label={inputLabel('adjuvant')} value={plan.adjuvant} onChange={setAdjuvant} />
-        <DateTimeField
-          label={inputLabel('timeOfDay')}
-          mode="time"
-          value={view.timeOfDay}
-          onChange={setTime}
-          aside={followsClock ? 'now' : formatNearbyDate(view.date, view.today)}
-          clearLabel={followsClock ? undefined : 'Now'}
-        />
+        <InputStepper name="volumeLHa" />
+        <InputStepper name="speedKmh" />
+        <InputStepper name="boomHeightCm" />
+        <NozzleInput />
+        <AdjuvantInput />
+        <TimeInput />
       </FieldRow>
     </Panel>
   );
-}
+});

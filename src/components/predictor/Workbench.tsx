@@ -1,9 +1,9 @@
-import { predictCoverage, type PredictionInputs } from '@mistmark/domain';
-import type { ReactNode } from 'react';
+import type { PredictionInputs } from '@mistmark/domain';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SetupPicker } from '@/components/setup/SetupPicker';
-import { Button, Columns, Screen } from '@/components/ui';
+import { Columns, Screen } from '@/components/ui';
 import { PlanBackdrop } from '@/components/weather/PlanBackdrop';
 import { WeatherPanel } from '@/components/weather/WeatherPanel';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
@@ -13,7 +13,9 @@ import type { PlanProps } from '@/hooks/usePlanView';
 import { AdvicePanel } from './AdvicePanel';
 import { CompactGauge } from './CompactGauge';
 import { Gauge } from './Gauge';
+import { LivePlanContext } from './livePlan';
 import { PinButton } from './PinButton';
+import { SaveButton } from './SaveButton';
 import { SprayerPanel } from './SprayerPanel';
 import { ToolsPanel } from './tools/ToolsPanel';
 
@@ -25,63 +27,59 @@ interface Props extends PlanProps {
   onSave(inputs: PredictionInputs): void;
 }
 
-export function Workbench({ title, view, banner, onBack, onEditSetup, onSave }: Props): ReactNode {
-  const { inputs, pinnedInputs } = view;
+const WorkbenchLayout = memo(function WorkbenchLayout({
+  title,
+  view,
+  banner,
+  onBack,
+  onEditSetup,
+}: Props): ReactNode {
   const { isWide } = useLayout();
-  // The figure and the fields change at once. Advice and tools follow, and never hold them up.
-  const settledView = useAfterPaint(view);
-
-  const reading = {
-    coveragePct: inputs && predictCoverage(inputs).coveragePct,
-    pinnedPct: pinnedInputs && predictCoverage(pinnedInputs).coveragePct,
-  };
-  const save = (
-    <Button
-      label="Save"
-      variant="primary"
-      disabled={!inputs}
-      onPress={() => inputs && onSave(inputs)}
-      className={isWide ? 'flex-1' : 'min-w-20'}
-    />
-  );
-
   return (
     <Screen
       title={title}
       onBack={onBack}
-      backdrop={<PlanBackdrop view={settledView} />}
+      backdrop={<PlanBackdrop view={view} />}
       actions={<SetupPicker chosen={view.setup} send={view.send} onEdit={onEditSetup} />}
     >
-      {!isWide && (
-        <CompactGauge {...reading} view={settledView}>
-          {save}
-        </CompactGauge>
-      )}
+      {!isWide && <CompactGauge view={view} />}
       <Columns
         isSideFirst
         side={
           isWide && (
             <>
-              <Gauge {...reading} />
-              <AdvicePanel view={settledView} hasVerdict />
+              <Gauge />
+              <AdvicePanel view={view} hasVerdict />
             </>
           )
         }
         footer={
           isWide && (
             <View className="flex-row gap-3">
-              <PinButton view={settledView} />
-              {save}
+              <PinButton view={view} />
+              <SaveButton className="flex-1" />
             </View>
           )
         }
       >
         {banner}
-        <SprayerPanel view={view} />
+        <SprayerPanel />
         <WeatherPanel view={view} />
-        {!isWide && <AdvicePanel view={settledView} hasVerdict={false} />}
-        <ToolsPanel view={settledView} />
+        {!isWide && <AdvicePanel view={view} hasVerdict={false} />}
+        <ToolsPanel view={view} />
       </Columns>
     </Screen>
+  );
+});
+
+export function Workbench(props: Props): ReactNode {
+  const { view, onSave } = props;
+  const livePlan = useMemo(() => ({ ...view, onSave }), [view, onSave]);
+  // The advice and tool panels render one frame later, so they do not delay the gauge's paint.
+  const deferredProps = useAfterPaint(props);
+  return (
+    <LivePlanContext value={livePlan}>
+      <WorkbenchLayout {...deferredProps} />
+    </LivePlanContext>
   );
 }

@@ -44,7 +44,12 @@ interface StepperProps extends FieldProps, StepProps {
   onChangeText(text: string): void;
 }
 
-export function Stepper({ text, isSigned, onStep, ...field }: StepperProps): ReactNode {
+export const Stepper = memo(function Stepper({
+  text,
+  isSigned,
+  onStep,
+  ...field
+}: StepperProps): ReactNode {
   return (
     <TextField
       {...field}
@@ -57,4 +62,4 @@ export function Stepper({ text, isSigned, onStep, ...field }: StepperProps): Rea
       after={<StepButton label={field.label} direction={1} onStep={onStep} />}
     />
   );
-}
+});

@@ -4,32 +4,28 @@ import {
   WEATHER_INPUTS,
   type WeatherInput,
 } from '@mistmark/domain';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { InputStepper, stepperProps } from '@/components/predictor/InputStepper';
+import { InputStepper } from '@/components/predictor/InputStepper';
+import { useLivePlan } from '@/components/predictor/livePlan';
 import { Button, FieldRow, Heading, Notice, Panel } from '@/components/ui';
 import { useFetchWeather } from '@/hooks/useFetchWeather';
 import { useHourLoader } from '@/hooks/useHourLoader';
 import type { PlanProps } from '@/hooks/usePlanView';
 import type { Plan } from '@/store/plan/plan';
-import { planActions, type SendToPlan } from '@/store/plan/planSlice';
+import { planActions } from '@/store/plan/planSlice';
 import { weatherTimeOf } from '@/store/plan/planSnapshot';
 
 import { WeatherOriginLine } from './WeatherOriginLine';
 
-const FetchButton = memo(function FetchButton({
-  weatherEdits,
-  send,
-}: {
-  weatherEdits: number;
-  send: SendToPlan;
-}): ReactNode {
-  const { fetchWeather, isFetching } = useFetchWeather(weatherEdits, send);
+function FetchButton(): ReactNode {
+  const { plan, send } = useLivePlan();
+  const { fetchWeather, isFetching } = useFetchWeather(plan.weatherEdits, send);
   return (
     <Button label="Fetch weather" icon="my-location" onPress={fetchWeather} isBusy={isFetching} />
   );
-});
+}
 
 function OutOfStepNotice({ view: { plan, timeOfDay, moment, send } }: PlanProps): ReactNode {
   const { loadHour, isLoading } = useHourLoader();
@@ -70,11 +66,11 @@ export function WeatherPanel({ view }: PlanProps): ReactNode {
             onPress={() => send(planActions.weatherConfirmed())}
           />
         )}
-        <FetchButton weatherEdits={plan.weatherEdits} send={send} />
+        <FetchButton />
       </View>
       <FieldRow least={190}>
         {WEATHER_INPUTS.map((name) => (
-          <InputStepper key={name} {...stepperProps(view, name)} aside={asideFor(plan, name)} />
+          <InputStepper key={name} name={name} aside={asideFor(plan, name)} />
         ))}
       </FieldRow>
       {isWeatherOutOfStep(weatherTimeOf(plan), view.moment) && <OutOfStepNotice view={view} />}
