@@ -8,6 +8,7 @@ import { createBackend } from '../../src/services/backend';
 import { attachPhoto, changeCard, placeCard } from '../../src/store/records/cardEdits';
 import { deleteTreatment } from '../../src/store/records/treatmentEdits';
 import { findPhoto } from '../../src/store/sync/photos';
+import { pullAll } from '../../src/store/sync/pull';
 import { selectBacklog } from '../../src/store/sync/queue';
 import { openDevice } from '../helpers/device';
 
@@ -59,6 +60,43 @@ test('a retake replaces the photo on every device, and frees the old file', asyn
   await photograph(laptop, secondPhoto).then(laptop.sync).then(ipad.sync);
   expect(secondPhoto.equals(await photoOn(ipad))).toBe(true);
   await expect.poll(() => ipad.photos.files.size).toBe(1);
+});
+
+test('a photo taken offline survives a later edit of its card on another device', async () => {
+  const { ipad, laptop } = await twoDevicesWithACard();
+  await photograph(ipad, firstPhoto);
+  await laptop.written();
+  const laterLaptop = await laptop.restart({ now: () => new Date(Date.now() + 60_000) });
+  await laterLaptop.dispatch(changeCard(cardOn(laterLaptop), { comments: 'Mid canopy' }));
+  await laterLaptop.sync().then(ipad.sync).then(laterLaptop.sync);
+  expect(cardOn(laterLaptop).comments).toBe('Mid canopy');
+  expect(firstPhoto.equals(await photoOn(laterLaptop))).toBe(true);
+});
+
+/** Saves `details` with a disk write that fails only after `syncRun` has resolved. */
+async function failSaveDuring(syncRun, device, details) {
+  const writeAll = vi.spyOn(device.storage, 'writeAll').mockImplementation(async () => {
+    await syncRun;
+    throw new Error('ENOSPC');
+  });
+  await expect(device.save(details)).rejects.toThrow();
+  writeAll.mockRestore();
+}
+
+test('a save syncs when it is retried after a failed write that overlapped a push', async () => {
+  const { ipad } = await twoDevicesWithACard();
+  const id = crypto.randomUUID();
+  await failSaveDuring(ipad.sync(), ipad, { id });
+  await ipad.save({ id }).then(ipad.sync);
+  expect(selectBacklog(ipad.getState())).toBeNull();
+});
+
+test('a row is pulled again after a failed write that overlapped its pull', async () => {
+  const { ipad, laptop, id } = await twoDevicesWithACard();
+  await laptop.save({ id, rate: 145 }).then(laptop.sync);
+  await failSaveDuring(ipad.dispatch(pullAll(new AbortController().signal)), ipad, { id });
+  await ipad.sync();
+  expect(ipad.records()[0].treatment.rate).toBe(145);
 });
 
 test('a photo that the server refuses says why', async () => {

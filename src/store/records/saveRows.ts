@@ -1,6 +1,7 @@
 import { changeSchema, nextUpdatedAt, type Change } from '@mistmark/domain';
 
 import { editSaved } from '../activitySlice';
+import { cursorMoved } from '../sync/cursorSlice';
 import type { AppThunk } from '../types';
 import { withDeviceFields, type DeviceFields, type LocalChange } from './localRows';
 import { rowsForgotten, rowsPut } from './reducers';
@@ -36,6 +37,8 @@ export function saveRows(edits: readonly Unstamped<Change>[]): AppThunk<Promise<
     } catch (error) {
       dispatch(rowsForgotten(changes));
       dispatch(rowsPut(earlier));
+      // A concurrent pull skips unsent rows, so the restored versions can be behind the cursor.
+      dispatch(cursorMoved({ since: null }));
       throw error;
     }
     dispatch(editSaved());

@@ -1,21 +1,47 @@
-import type { Change } from '@mistmark/domain';
+import { nextUpdatedAt, type Change, type SprayCard } from '@mistmark/domain';
 
-import { withDeviceFields, type LocalChange } from '../records/localRows';
+import {
+  awaitsUpload,
+  withDeviceFields,
+  type LocalCard,
+  type LocalChange,
+} from '../records/localRows';
 import { selectHeldCard } from '../records/selectors';
 import type { RootState } from '../rootReducer';
 
-function photoStillHeld(state: RootState, change: Change): string | undefined {
-  if (change.type !== 'card') return undefined;
-  const [held, { photoId, imageKey }] = [selectHeldCard(state, change.row), change.row];
-  if (held?.photoId !== photoId) return undefined;
-  const wasReplaced = held.imageKey !== null && imageKey !== null && held.imageKey !== imageKey;
-  return wasReplaced ? undefined : held.localImageUri;
+function getValidImageUri(local: LocalCard | undefined, remote: SprayCard): string | undefined {
+  if (local?.photoId !== remote.photoId) return undefined;
+  const wasReplaced =
+    local.imageKey !== null && remote.imageKey !== null && local.imageKey !== remote.imageKey;
+  return wasReplaced ? undefined : local.localImageUri;
 }
 
-/** The server's row as this device is to hold it. */
-export function adopted(state: RootState, change: Change): LocalChange {
+/** A photoId is a UUID v7, so string order is creation order. */
+function hasNewerPendingPhoto(local: LocalCard, remote: SprayCard): boolean {
+  return (
+    awaitsUpload(local) &&
+    remote.deletedAt === null &&
+    (local.photoId ?? '') > (remote.photoId ?? '')
+  );
+}
+
+/** Returns a new version with the placement of `remote` and the photo and result of `local`. */
+function reapplyPhoto(local: LocalCard, remote: SprayCard): LocalChange {
+  const { locationText, latitude, longitude, comments, deletedAt } = remote;
+  const updatedAt = nextUpdatedAt(Date.parse(local.updatedAt), remote.updatedAt);
+  const row = { ...local, locationText, latitude, longitude, comments, deletedAt, updatedAt };
+  return withDeviceFields({ type: 'card', row }, { syncState: 'local' });
+}
+
+/** Converts a server row to the row that this device stores. */
+export function adoptServerRow(state: RootState, change: Change): LocalChange {
+  if (change.type !== 'card') return withDeviceFields(change, { syncState: 'synced' });
+  const localCard = selectHeldCard(state, change.row);
+  // Adopting the server row unchanged would delete the only copy of the photo.
+  if (localCard && hasNewerPendingPhoto(localCard, change.row))
+    return reapplyPhoto(localCard, change.row);
   return withDeviceFields(change, {
     syncState: 'synced',
-    localImageUri: photoStillHeld(state, change),
+    localImageUri: getValidImageUri(localCard, change.row),
   });
 }

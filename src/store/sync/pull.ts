@@ -4,7 +4,7 @@ import { changesIn, withDeviceFields } from '../records/localRows';
 import { rowsForgotten, rowsPut } from '../records/reducers';
 import { selectHeldRow } from '../records/selectors';
 import type { AppThunk } from '../types';
-import { adopted } from './adopt';
+import { adoptServerRow } from './adopt';
 import { cursorMoved } from './cursorSlice';
 import { selectAllRows } from './queue';
 
@@ -16,7 +16,7 @@ function takePage(changes: PullReply['changes']): AppThunk {
     const uncontested = rows.filter(
       (change) => (selectHeldRow(state, change)?.syncState ?? 'synced') === 'synced',
     );
-    dispatch(rowsPut(uncontested.map((change) => adopted(state, change))));
+    dispatch(rowsPut(uncontested.map((change) => adoptServerRow(state, change))));
 
     const purged = changes
       .filter(({ type }) => type === 'purged')
@@ -31,6 +31,8 @@ export function pullAll(signal: AbortSignal): AppThunk<Promise<void>> {
       const { cursor } = getState();
       const { changes, since, more, epoch } = await backend.pull(cursor.since);
       if (signal.aborted) return;
+      // saveRows resets the cursor after a failed write, which invalidates this page.
+      if (getState().cursor.since !== cursor.since) continue;
 
       if (cursor.epoch !== null && cursor.epoch !== epoch) {
         // The server was restored from a backup, and may lack anything that it once acknowledged.

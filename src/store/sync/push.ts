@@ -10,7 +10,7 @@ import { rowsPut } from '../records/reducers';
 import { selectHeldRow } from '../records/selectors';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
-import { adopted } from './adopt';
+import { adoptServerRow } from './adopt';
 import { selectAllRows } from './queue';
 
 // Small enough for a weak signal, and for the server's body limit with every field at its longest.
@@ -36,20 +36,21 @@ function settled(
             syncState: 'failed',
             syncError: `${result.reason ?? 'The server refused it'}.`,
           })
-        : adopted(state, changeSchema.parse({ type: sent.type, row: result.row })),
+        : adoptServerRow(state, changeSchema.parse({ type: sent.type, row: result.row })),
     );
 }
 
 export function pushAll(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { backend }) => {
     const queue = selectAllRows(getState()).filter(isUnsent);
-    for (let start = 0; start < queue.length && !signal.aborted; start += BATCH_ROWS) {
-      const batch = queue
-        .slice(start, start + BATCH_ROWS)
-        .flatMap((change) => asHeldNow(getState(), change));
+    while (queue.length > 0 && !signal.aborted) {
+      const batch = queue.splice(0, BATCH_ROWS).flatMap((change) => asHeldNow(getState(), change));
       dispatch(rowsPut(batch.map((change) => withDeviceFields(change, { syncState: 'syncing' }))));
       const { results } = await backend.push(batch.map(withoutDeviceFields));
-      dispatch(rowsPut(batch.flatMap((sent, index) => settled(getState(), sent, results[index]))));
+      const updatedRows = batch.flatMap((sent, index) => settled(getState(), sent, results[index]));
+      dispatch(rowsPut(updatedRows));
+      // adoptServerRow returns a local row when it reapplies a pending photo.
+      queue.push(...updatedRows.filter(({ row }) => row.syncState === 'local'));
     }
   };
 }
