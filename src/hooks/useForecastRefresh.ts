@@ -15,7 +15,7 @@ interface ForecastRefresh {
   isRefreshing: boolean;
   /** Finds the position first, and shows a toast when either step fails. */
   refresh(onKept?: () => void): void;
-  refreshQuietlyAt(position: Position): void;
+  refreshQuietlyAt(position: Position, onSettled?: () => void): void;
 }
 
 export function useForecastRefresh(): ForecastRefresh {
@@ -43,6 +43,6 @@ export function useForecastRefresh(): ForecastRefresh {
     isRefreshing: isPending,
     refresh: (onKept) =>
       mutate(null, { onSuccess: onKept, onError: () => showToast(WEATHER_UNAVAILABLE) }),
-    refreshQuietlyAt: (position) => mutate(position),
+    refreshQuietlyAt: (position, onSettled) => mutate(position, { onSettled }),
   };
 }

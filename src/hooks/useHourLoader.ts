@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@mistmark/domain';
+
 import { useShowToast } from '@/contexts/toasts';
 import { selectForecastFor } from '@/store/forecastSlice';
 import { useAppStore } from '@/store/hooks';
@@ -7,24 +9,32 @@ import { useForecastRefresh, WEATHER_UNAVAILABLE } from './useForecastRefresh';
 
 interface HourLoader {
   isLoading: boolean;
-  loadHour(moment: number, onLoaded: (forecast: FetchedWeather) => void): void;
+  loadHour(timestampMs: number, onLoaded: (forecast: FetchedWeather) => void): void;
 }
 
-/** Takes an hour from the kept forecast, which is for where the weather was last fetched, or else fetches it. */
 export function useHourLoader(): HourLoader {
   const store = useAppStore();
   const showToast = useShowToast();
-  const { refresh, isRefreshing } = useForecastRefresh();
+  const { refresh, refreshQuietlyAt, isRefreshing } = useForecastRefresh();
 
   return {
     isLoading: isRefreshing,
-    loadHour(moment, onLoaded) {
-      const loadOr = (otherwise: () => void): void => {
-        const forecast = selectForecastFor(store.getState(), moment);
-        if (forecast) onLoaded(forecast);
-        else otherwise();
-      };
-      loadOr(() => refresh(() => loadOr(() => showToast(WEATHER_UNAVAILABLE))));
+    loadHour(timestampMs, onLoaded) {
+      function loadFromCache(): void {
+        const hour = selectForecastFor(store.getState(), timestampMs);
+        if (hour) onLoaded(hour);
+        else showToast(WEATHER_UNAVAILABLE);
+      }
+
+      const { forecast } = store.getState();
+      if (!forecast || !selectForecastFor(store.getState(), timestampMs)) {
+        refresh(loadFromCache);
+      } else if (Date.now() - forecast.fetchedAt > HOUR_MS) {
+        // Uses the cached position, because a record is often entered away from the paddock.
+        refreshQuietlyAt(forecast.position, loadFromCache);
+      } else {
+        loadFromCache();
+      }
     },
   };
 }

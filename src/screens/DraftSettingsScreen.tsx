@@ -34,9 +34,12 @@ function DraftWorkbench({
       view={view}
       onBack={navigation.goBack}
       onSave={(inputs) => {
+        // Selecting a forecast hour moves a plan to that date, but never re-dates a saved record.
+        const hasNewDate = draft.kind !== 'edit' && plan.sprayDate !== opened.sprayDate;
         dispatch(
           draftChanged({
             id: draft.id,
+            values: hasNewDate ? { ...draft.values, treatmentDate: view.date } : draft.values,
             snapshot: snapshotOf(plan, inputs, view.setup, draft.snapshot),
           }),
         );

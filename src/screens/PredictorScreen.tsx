@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { usePlanView } from '@/hooks/usePlanView';
 import type { TabScreenProps } from '@/navigators/routes';
-import { selectDraft } from '@/store/drafts/draftsSlice';
+import { selectPredictorDraft } from '@/store/drafts/draftsSlice';
 import { draftFromPrediction } from '@/store/drafts/openDrafts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { planActions } from '@/store/plan/planSlice';
@@ -16,7 +16,7 @@ export function PredictorScreen({ navigation, route }: TabScreenProps<'Predictor
   const plan = useAppSelector((state) => state.plan);
   const view = usePlanView(plan, dispatch);
   const linkedJobId = useAppSelector(
-    (state) => selectDraft(state, route.params?.draftId)?.values.jobId,
+    (state) => selectPredictorDraft(state, route.params?.draftId)?.values.jobId,
   );
 
   const today = useToday();
@@ -46,13 +46,12 @@ export function PredictorScreen({ navigation, route }: TabScreenProps<'Predictor
       onSave={(inputs) => {
         // The second tap of a double tap finds the form already on its way.
         if (!navigation.isFocused()) return;
-        const draftId = dispatch(
-          draftFromPrediction(
-            snapshotOf(plan, inputs, view.setup),
-            view.date,
-            route.params?.draftId,
-          ),
-        );
+        const result = {
+          snapshot: snapshotOf(plan, inputs, view.setup),
+          date: view.date,
+          usesCurrentTime: plan.timeOfDay === null,
+        };
+        const draftId = dispatch(draftFromPrediction(result, route.params?.draftId));
         navigation.setParams({ draftId });
         navigation.navigate('TreatmentForm', { draftId });
       }}

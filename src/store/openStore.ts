@@ -8,6 +8,7 @@ import {
 } from 'redux-persist';
 
 import { storageFailing } from './activitySlice';
+import { discardSubmittedDrafts } from './drafts/submitDraft';
 import { splitStorage } from './persistence/splitStorage';
 import { keyPrefixOf, readStoredFormat, STORE_VERSION } from './persistence/storedFormat';
 import { releaseUnusedPhotos } from './records/releasePhotos';
@@ -60,6 +61,7 @@ export async function openStore(services: StoreServices): Promise<OpenStore> {
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
   );
 
+  store.dispatch(discardSubmittedDrafts());
   releaseUnusedPhotos(store, extraArgument);
   return { ...extraArgument, store, close: () => void (engine.isClosed = true) };
 }

@@ -144,10 +144,20 @@ test.describe('in the evening', () => {
     await grower.tap('Load that hour’s weather');
     await grower.sees('Forecast for Thu 7 Jan 2027, 06:00');
     await grower.saveTreatment();
-    const { time, temperatureC } = await forecastAt(account, '2027-01-07T06:00');
+    const { temperatureC } = await forecastAt(account, '2027-01-07T06:00');
     await expect
       .poll(() => account.rows('prediction'))
-      .toMatchObject([{ timeOfDay: '06:00', weatherAt: time, temperatureC }]);
+      .toMatchObject([
+        { timeOfDay: '06:00', weatherAt: '2027-01-07T06:00:00.000+08:00', temperatureC },
+      ]);
+  });
+
+  test('a forecast hour selected in the draft settings updates the form date', async ({
+    grower,
+  }) => {
+    await grower.openForm();
+    await grower.tap('Change settings and weather', 'Load forecast', /^02:00 tomorrow/, 'Save');
+    await grower.seesValues({ 'Treatment date': '2027-01-08' });
   });
 
   test('a plan for tomorrow waits above the list, and cannot become today’s record by accident', async ({
@@ -163,4 +173,36 @@ test.describe('in the evening', () => {
     await grower.saveTreatment();
     await grower.sees('Entered by hand');
   });
+});
+
+test('typed weather is saved without the fetched wind direction', async ({ grower, account }) => {
+  await grower.tap('New prediction', 'Fetch weather');
+  await grower.sees('at 10 m');
+  await grower.record();
+  await expect
+    .poll(() => account.rows('prediction'))
+    .toMatchObject([{ weatherAt: null, windDirectionDeg: null }]);
+});
+
+test('a record from another time zone is edited without a weather prompt', async ({
+  visitor: grower,
+  account,
+}) => {
+  await account.store(
+    {},
+    { weatherSource: 'provider', weatherAt: '2026-03-02T09:00:00.000+11:00' },
+  );
+  await grower.signIn(account.email);
+  await grower.row('J-001').click();
+  await grower.tap('Edit details');
+  await grower.fill({ Address: 'Lot 15' });
+  await grower.saveTreatment();
+  await grower.sees('Forecast for Mon 2 Mar 2026, 09:00');
+});
+
+test('a spray time later today can be moved to yesterday', async ({ grower }) => {
+  await grower.openForm({ 'Time of spraying': '23:00' });
+  await grower.sees('23:00 today is still to come');
+  await grower.tap('It was yesterday');
+  await grower.seesValues({ 'Treatment date': '2027-01-06' });
 });

@@ -19,6 +19,14 @@ function forEachDetail<Value>(valueOf: (field: DetailField) => Value): Record<De
   >;
 }
 
+/** The value that was autofilled into each sibling field, by field name. */
+const autofilledSchema = z.record(z.string(), z.string()).optional();
+
+/** True if `value` is empty or was autofilled, so that replacing it loses no user input. */
+export function isReplaceable(value: string, autofilledValue: string | undefined): boolean {
+  return value.trim() === '' || value === autofilledValue;
+}
+
 const productValuesSchema = z.object({
   pesticide: z.string(),
   activeConstituent: z.string(),
@@ -27,6 +35,7 @@ const productValuesSchema = z.object({
   batchNumber: z.string(),
   withholdingDays: z.string(),
   unitPrice: z.string(),
+  autofilled: autofilledSchema,
 });
 export type ProductValues = z.infer<typeof productValuesSchema>;
 
@@ -34,6 +43,7 @@ export type ProductValues = z.infer<typeof productValuesSchema>;
 export const formValuesSchema = z.object({
   ...forEachDetail(() => z.string()),
   products: z.array(productValuesSchema),
+  autofilled: autofilledSchema,
 });
 export type FormValues = z.infer<typeof formValuesSchema>;
 
@@ -60,9 +70,25 @@ export function formValuesOf(details: TreatmentDetails): FormValues {
   };
 }
 
+function copyProductForRepeat(product: ProductValues): ProductValues {
+  const { activeConstituent, rate, withholdingDays, unitPrice } = product;
+  return {
+    ...product,
+    batchNumber: '',
+    autofilled: { activeConstituent, rate, withholdingDays, unitPrice },
+  };
+}
+
 /** A job's details without what belonged to that one run. */
 export function repeatValuesOf(details: TreatmentDetails): FormValues {
   const values = formValuesOf(details);
-  const products = values.products.map((product) => ({ ...product, batchNumber: '' }));
-  return { ...values, jobId: '', treatmentDate: '', finishTime: '', products };
+  const { equipment, operatorLicence, operatorContact } = values;
+  return {
+    ...values,
+    jobId: '',
+    treatmentDate: '',
+    finishTime: '',
+    products: values.products.map(copyProductForRepeat),
+    autofilled: { equipment, operatorLicence, operatorContact },
+  };
 }

@@ -43,6 +43,13 @@ test.each([
   '3-12',
   '1.10',
   'MAR-01',
+  '12-May',
+  'March 5',
+  'SEPT-1',
+  '1,200',
+  '(12)',
+  '$12',
+  '12%',
 ])('%j stays text in a spreadsheet', (text) => {
   expect(exported({ jobId: text, batchNumber: text })[0]).toMatchObject({
     'Job ID': `'${text}`,

@@ -24,12 +24,20 @@ import { lastChangedAt, type WholeRecord } from './recordFacts';
 type Cell = string | number | null;
 type Column = [heading: string, cell: Cell];
 
+const MONTH_PATTERN =
+  '(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?)';
+
 /** Text that a spreadsheet would run as a formula, or change into a number, date or time. */
 const REREAD_BY_SPREADSHEETS = [
   /^(\s*[=+\-@＝＋－＠]|[\t\r])/,
   /^(0\d+|\d{12,}|\d*\.\d*0|\d+(\.\d+)?e[+-]?\d+)$/i,
   /^\d+([-/:]\d+){1,2}$/,
-  /^(\d+[-/ ]?)?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[-/ ]?\d+$/i,
+  // 1,200 or (12) or $12 or 12%
+  /^(\d+(,\d{3})+(\.\d+)?|\([\d,.]+\)|\$[\d,.]+|[\d,.]+%)$/,
+  // March 5 or SEPT-1
+  new RegExp(`^${MONTH_PATTERN}[-/ ]?\\d[-/, \\d]*$`, 'i'),
+  // 12-May or 12 May 2027
+  new RegExp(`^\\d+[-/ ]?${MONTH_PATTERN}([-/ ]?\\d+)?$`, 'i'),
 ];
 
 function keptAsText(cell: Cell): Cell {

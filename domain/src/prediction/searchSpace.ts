@@ -63,6 +63,16 @@ function boomHeightsWorthTrying({ model, current }: SearchSpace): number[] {
   return heights.filter((height) => height === best || height === unchanged);
 }
 
+/** Returns the stepper values, or the measured bounds if no stepper value lies between them. */
+function getSearchGrid(
+  name: 'volumeLHa' | 'speedKmh',
+  measured: MeasuredRange | null,
+): readonly number[] {
+  const grid = STEPPER_GRID[name];
+  if (measured === null || grid.some((value) => wasMeasured(measured, name, value))) return grid;
+  return [...new Set(measured[name])];
+}
+
 export function searchLines(space: SearchSpace): SearchLine[] {
   const { current, locked, rig, minVolumeLHa, measured } = space;
   const choices = <Name extends SettingName>(
@@ -73,10 +83,10 @@ export function searchLines(space: SearchSpace): SearchLine[] {
       (value) => measured === null || wasMeasured(measured, name, value),
     );
 
-  const allVolumes = choices('volumeLHa', STEPPER_GRID.volumeLHa).filter(
+  const allVolumes = choices('volumeLHa', getSearchGrid('volumeLHa', measured)).filter(
     (volume) => volume >= minVolumeLHa,
   );
-  const speeds = choices('speedKmh', STEPPER_GRID.speedKmh).filter((speed) =>
+  const speeds = choices('speedKmh', getSearchGrid('speedKmh', measured)).filter((speed) =>
     isDrivable(speed, rig),
   );
   const trims = choices('boomHeightCm', boomHeightsWorthTrying(space)).flatMap((boomHeightCm) =>

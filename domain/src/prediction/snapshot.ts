@@ -8,6 +8,7 @@ import {
 } from './inputs';
 import { predictCoverage } from './predictCoverage';
 import type { WeatherReading } from '../api/weather';
+import { instantWithOffset } from '../records/dates';
 import {
   idSchema,
   instantSchema,
@@ -29,7 +30,7 @@ export const snapshotSchema = predictionInputsSchema.extend({
   typicalInputs: weatherInputsSchema,
   /** Of weather whose source is manual, the inputs that are still the provider's. */
   fetchedInputs: weatherInputsSchema,
-  /** The time that the provider's weather was for. */
+  /** The time of the provider's reading, with the UTC offset of the recording device. */
   weatherAt: optional(instantSchema),
   /** Where the wind blew from, clockwise from north. */
   windDirectionDeg: optional(z.number().min(0).max(360)),
@@ -60,7 +61,7 @@ export function withReading(
     weatherSource: 'provider',
     typicalInputs: [],
     fetchedInputs: [],
-    weatherAt: time,
+    weatherAt: instantWithOffset(Date.parse(time)),
     windDirectionDeg,
   };
 }

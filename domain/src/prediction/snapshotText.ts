@@ -9,7 +9,7 @@ import {
   type SprayerSettings,
 } from './inputs';
 import type { PredictionSnapshot } from './snapshot';
-import { formatInstant } from '../records/dates';
+import { formatInstant, parseWallClockMs } from '../records/dates';
 import { compassPoint } from '../weather/compass';
 
 export function inputLabel(name: InputName): string {
@@ -72,7 +72,7 @@ export function describeWeatherOrigin(origin: WeatherOrigin): string {
   if (typicalInputs.length > 0)
     return `Typical values for ${listInputs(typicalInputs)}, not measured`;
 
-  const time = weatherAt === null ? '' : ` for ${formatInstant(weatherAt)}`;
+  const time = weatherAt === null ? '' : ` for ${formatInstant(parseWallClockMs(weatherAt))}`;
   if (weatherSource === 'provider') return `Forecast${time}, wind at 10 m`;
   if (fetchedInputs.length === 0) return 'Entered by hand';
   const height = fetchedInputs.includes('windKmh') ? ' at 10 m' : '';

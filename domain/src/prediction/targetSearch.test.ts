@@ -137,3 +137,9 @@ test('keeps to what was measured when asked to', () => {
     [100, 16, 3],
   ]);
 });
+
+test('uses the measured speed if no stepper value is in the measured range', () => {
+  const measured = { volumeLHa: [80, 120], speedKmh: [12.5, 12.5], nozzleSizes: [3] };
+  const { suggestions } = reachTarget({ ...SPACE, measured }, 8);
+  expect(suggestions[0].settings.speedKmh).toBe(12.5);
+});

@@ -75,3 +75,11 @@ export function formatWithOwnOffset(instant: string): string {
   const offset = instant.endsWith('Z') ? '' : instant.slice(-6);
   return `${formatCalendarDate(instant.slice(0, 10))}, ${instant.slice(11, 16)} (UTC${offset})`;
 }
+
+/**
+ * Parses the date and time in `instant` as device-local, ignoring its UTC offset, so that it can be
+ * compared with a record's wall-clock time in any time zone. An instant that ends in Z stays UTC.
+ */
+export function parseWallClockMs(instant: string): number {
+  return Number(parseISO(instant.replace(/[+-]\d\d:\d\d$/, '')));
+}

@@ -7,3 +7,7 @@ export function foldText(value: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+export function isSameText(first: string, second: string): boolean {
+  return foldText(first) === foldText(second);
+}

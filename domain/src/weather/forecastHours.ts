@@ -1,5 +1,5 @@
 import type { WeatherReading } from '../api/weather';
-import { HOUR_MS } from '../records/dates';
+import { HOUR_MS, parseWallClockMs } from '../records/dates';
 
 export interface ForecastHour extends WeatherReading {
   startsAt: number;
@@ -18,7 +18,7 @@ export function hourHolding(
 
 /** Whether a provider's weather is too far from the time of spraying to stand for it. */
 export function isWeatherOutOfStep(weatherAt: string | null, sprayedAt: Date | number): boolean {
-  return weatherAt !== null && Math.abs(Date.parse(weatherAt) - Number(sprayedAt)) > HOUR_MS;
+  return weatherAt !== null && Math.abs(parseWallClockMs(weatherAt) - Number(sprayedAt)) > HOUR_MS;
 }
 
 export type RainOutlook =

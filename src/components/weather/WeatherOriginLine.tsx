@@ -4,6 +4,7 @@ import {
   formatAge,
   formatNearbyDate,
   listInputs,
+  parseWallClockMs,
   WEATHER_INPUTS,
 } from '@mistmark/domain';
 import type { ReactNode } from 'react';
@@ -29,7 +30,7 @@ export function WeatherOriginLine({ view: { plan, now, today } }: PlanProps): Re
     return <Text variant="caption">Entered by hand</Text>;
 
   const { reading, fetchedAt, credit } = plan.fetched;
-  const moment = Date.parse(reading.time);
+  const moment = parseWallClockMs(reading.time);
   const age = fetchedAt === null ? '' : `, fetched ${formatAge(fetchedAt, now)}`;
   return (
     <View className="flex-row flex-wrap gap-x-1">

@@ -1,58 +1,66 @@
 import {
   blankFormValues,
   calendarDateOf,
-  formValuesOf,
   repeatValuesOf,
   snapshotSchema,
-  type PredictionSnapshot,
   type WholeRecord,
 } from '@mistmark/domain';
 
 import { planActions } from '../plan/planSlice';
 import { selectNextJobId } from '../records/memory';
+import { selectRecord } from '../records/selectors';
 import type { AppThunk } from '../types';
-import { holdsWork } from './draft';
-import { draftChanged, draftOpened, selectDraft } from './draftsSlice';
+import { applyPredictorResult, autofillEquipment } from './applyPredictorResult';
+import {
+  getRecordContents,
+  holdsWork,
+  rebaseDraft,
+  type Draft,
+  type PredictorResult,
+} from './draft';
+import { draftChanged, draftOpened, selectDraft, selectPredictorDraft } from './draftsSlice';
 
 // Each of these returns the id of its draft.
 
-/** Carries on with `draftId` while that draft exists, and otherwise starts another. */
+/** Updates draft `draftId`, or creates a draft if that id names no new or repeat draft. */
 export function draftFromPrediction(
-  snapshot: PredictionSnapshot,
-  date: string,
+  predictorResult: PredictorResult,
   draftId?: string,
 ): AppThunk<string> {
   return (dispatch, getState, { newId }) => {
-    const draft = selectDraft(getState(), draftId);
-    const typed = draft?.values ?? { ...blankFormValues(), jobId: selectNextJobId(getState()) };
-    const wasDateTyped =
-      draft !== undefined && typed.treatmentDate < draft.openedWith.values.treatmentDate;
-    const values = {
-      ...typed,
-      treatmentDate: wasDateTyped ? typed.treatmentDate : date,
-      equipment: typed.equipment || (snapshot.setupName ?? ''),
-    };
-    const id = draft?.id ?? newId();
-    dispatch((draft ? draftChanged : draftOpened)({ id, kind: 'new', values, snapshot }));
+    const draft = selectPredictorDraft(getState(), draftId);
+    if (draft) {
+      const contents = applyPredictorResult(draft, predictorResult);
+      dispatch(draftChanged({ id: draft.id, kind: 'new', predictorResult, ...contents }));
+      return draft.id;
+    }
+
+    const id = newId();
+    const { snapshot, date } = predictorResult;
+    const values = autofillEquipment(
+      { ...blankFormValues(), jobId: selectNextJobId(getState()), treatmentDate: date },
+      snapshot.setupName,
+    );
+    dispatch(draftOpened({ id, kind: 'new', predictorResult, values, snapshot }));
     return id;
   };
 }
 
-/** Resumes an unfinished edit of the record if there is one. */
-export function draftToEdit({ treatment, prediction }: WholeRecord): AppThunk<string> {
+/** Call before the form mounts: a mounted form would write its stale values back as edits. */
+export function resumeDraft(draft: Draft): AppThunk<string> {
   return (dispatch, getState) => {
-    const { id } = treatment;
+    dispatch(draftChanged(rebaseDraft(draft, selectRecord(getState(), draft.id))));
+    return draft.id;
+  };
+}
+
+/** Resumes an unfinished edit of the record if there is one. */
+export function draftToEdit(record: WholeRecord): AppThunk<string> {
+  return (dispatch, getState) => {
+    const { id } = record.treatment;
     const draft = selectDraft(getState(), id);
-    if (!draft || !holdsWork(draft)) {
-      dispatch(
-        draftOpened({
-          id,
-          kind: 'edit',
-          values: formValuesOf(treatment),
-          snapshot: snapshotSchema.parse(prediction),
-        }),
-      );
-    }
+    if (draft && holdsWork(draft)) return dispatch(resumeDraft(draft));
+    dispatch(draftOpened({ id, kind: 'edit', ...getRecordContents(record) }));
     return id;
   };
 }

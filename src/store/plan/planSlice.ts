@@ -2,6 +2,7 @@ import {
   calendarDateOf,
   clockTimeOf,
   decimalText,
+  instantWithOffset,
   parseDecimal,
   settingsOf,
   stepFrom,
@@ -27,6 +28,9 @@ function enterText(plan: Plan, name: NumericInput, text: string): void {
   if (!(name in plan.origins)) return;
   plan.origins[name as WeatherInput] = 'typed';
   plan.weatherEdits += 1;
+  // With no fetched input the snapshot has no weatherAt, so a fetched direction would be saved as manual.
+  const hasFetchedInput = Object.values(plan.origins).includes('fetched');
+  if (plan.fetched?.fetchedAt && !hasFetchedInput) plan.windDirectionDeg = null;
 }
 
 function applySettings(plan: Plan, settings: Partial<SprayerSettings>): void {
@@ -45,7 +49,8 @@ function applyWeather(
     plan.origins[name] = 'fetched';
   }
   if (names.includes('windKmh')) plan.windDirectionDeg = fetched.reading.windDirectionDeg;
-  plan.fetched = fetched;
+  const time = instantWithOffset(Date.parse(fetched.reading.time));
+  plan.fetched = { ...fetched, reading: { ...fetched.reading, time } };
 }
 
 export const planSlice = createSlice({

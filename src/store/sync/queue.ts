@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { unchangedDraftsDiscarded } from '../drafts/draftsSlice';
 import { forecastKept } from '../forecastSlice';
 import {
   awaitsUpload,
@@ -60,6 +61,7 @@ export function forgetSynced(): AppThunk<Promise<void>> {
     // The cursor goes back first, so that a closed tab cannot leave it ahead of the rows.
     dispatch(cursorMoved({ since: null, hasPulledAll: false }));
     dispatch(forecastKept(null));
+    dispatch(unchangedDraftsDiscarded());
     await written();
 
     const { records, setups } = getState();

@@ -4,6 +4,7 @@ import {
   formatPct,
   PRODUCT_TARGET_SOURCE,
   reachTarget,
+  shownPct,
   type SearchResult,
 } from '@mistmark/domain';
 import type { ReactNode } from 'react';
@@ -30,11 +31,13 @@ export function TargetTool({ view, inputs }: ValidPlanProps): ReactNode {
   const { trusted } = useCardLearning(view);
   const cards = aimsByCards ? trusted : null;
 
+  const model = cards?.fit.low ?? currentModel;
+
   const result =
     targetPct.ok && minVolume.ok
       ? reachTarget(
           {
-            model: cards?.fit.low ?? currentModel,
+            model,
             measured: cards?.measured ?? null,
             current: inputs,
             locked,
@@ -52,6 +55,11 @@ export function TargetTool({ view, inputs }: ValidPlanProps): ReactNode {
         <Text variant="caption" tone="blue">
           These figures are the low end of what your cards suggest, among the volumes, speeds and
           nozzles that you have measured. The gauge still shows the prediction.
+        </Text>
+      )}
+      {targetPct.ok && shownPct(model, inputs) >= targetPct.value && (
+        <Text variant="caption" tone="green">
+          Your settings already give this coverage.
         </Text>
       )}
       {result?.isReachable && (

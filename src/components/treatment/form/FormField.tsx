@@ -4,7 +4,7 @@ import {
   type FieldMemory,
   type FormValues,
 } from '@mistmark/domain';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -43,7 +43,9 @@ function Suggestions({ name, selectMemory, onChosen }: SuggestionProps): ReactNo
   );
 }
 
-type Props = TextFieldProps & Pick<SuggestionProps, 'name'> & Partial<SuggestionProps>;
+type Props = ComponentProps<typeof BoundTextField> &
+  Pick<SuggestionProps, 'name'> &
+  Partial<SuggestionProps>;
 
 /** A typed field of the details form. Next moves on from it, and it can suggest earlier values. */
 export function FormField({ name, selectMemory, onChosen, ...field }: Props): ReactNode {

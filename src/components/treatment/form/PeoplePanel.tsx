@@ -1,4 +1,4 @@
-import { fieldText, foldText, type FormValues } from '@mistmark/domain';
+import { fieldText, isSameText, type FormValues } from '@mistmark/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -6,21 +6,29 @@ import { FieldRow, Panel } from '@/components/ui';
 import { useAppStore } from '@/store/hooks';
 import { selectRecords } from '@/store/records/selectors';
 
-import { useOpenDraft } from './draftContext';
 import { RememberingField } from './FormField';
+import { useAutofill } from './useAutofill';
+
+const OPERATOR_FIELDS = ['operatorLicence', 'operatorContact'] as const;
 
 export function PeoplePanel(): ReactNode {
   const store = useAppStore();
-  const { fill } = useOpenDraft();
+  const autofill = useAutofill();
   const licence = useWatch<FormValues, 'operatorLicence'>({ name: 'operatorLicence' }).trim();
 
   function fillOperator(name: string): void {
-    for (const field of ['operatorLicence', 'operatorContact'] as const) {
+    for (const field of OPERATOR_FIELDS) {
       const latest = selectRecords(store.getState()).find(
-        ({ treatment }) => treatment[field] && foldText(treatment.operatorName) === foldText(name),
+        ({ treatment }) => treatment[field] && isSameText(treatment.operatorName, name),
       );
-      fill(field, fieldText(latest?.treatment[field]));
+      autofill(field, fieldText(latest?.treatment[field]));
     }
+  }
+
+  /** Clears the values that were autofilled for `previousName`. */
+  function handleOperatorEdited(name: string, previousName: string): void {
+    if (isSameText(name, previousName)) return;
+    for (const field of OPERATOR_FIELDS) autofill(field, '');
   }
 
   return (
@@ -32,6 +40,7 @@ export function PeoplePanel(): ReactNode {
           autoCapitalize="words"
           aside={licence ? `licence ${licence}` : undefined}
           onChosen={fillOperator}
+          onEdited={handleOperatorEdited}
         />
         <RememberingField name="otherPersons" autoCapitalize="words" />
       </FieldRow>

@@ -4,12 +4,14 @@ import {
   formatDose,
   formatRate,
   isConcentration,
+  isSameText,
   PRODUCT_LABELS,
   productFormSchema,
   productValuesOf,
   RATE_UNITS,
   unusualRateQuery,
   type FormValues,
+  type ProductValues,
 } from '@mistmark/domain';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -20,12 +22,14 @@ import { selectProductMemory } from '@/store/records/memory';
 
 import { useOpenDraft } from './draftContext';
 import { FormField } from './FormField';
+import { useAutofill } from './useAutofill';
 
 const UNIT_OPTIONS = RATE_UNITS.map((unit) => ({ label: unit, value: unit }));
 
 export function ProductFields({ index }: { index: number }): ReactNode {
   const path = `products.${index}` as const;
-  const { snapshot, openedWith, fill } = useOpenDraft();
+  const { snapshot, openedWith } = useOpenDraft();
+  const autofill = useAutofill();
   const { setValue, control } = useFormContext<FormValues>();
   const [pesticide = '', rateText, rateUnit] = useWatch({
     control,
@@ -33,14 +37,28 @@ export function ProductFields({ index }: { index: number }): ReactNode {
   });
   const products = useAppSelector((state) => selectProductMemory(state, 'pesticide'));
 
-  function fillFromLastUse(name: string): void {
-    const last = productValuesOf(products.get(foldText(name))?.source);
-    fill(`${path}.activeConstituent`, last.activeConstituent);
-    fill(`${path}.unitPrice`, last.unitPrice);
-    // A withholding period depends on the crop too, so it is never recalled, only cleared.
-    if (name !== openedWith.values.products[index]?.pesticide) fill(`${path}.withholdingDays`, '');
-    // A rate and its unit go in together or not at all.
-    if (fill(`${path}.rate`, last.rate)) setValue(`${path}.rateUnit`, last.rateUnit);
+  function autofillProduct(source: ProductValues): void {
+    autofill(`${path}.activeConstituent`, source.activeConstituent);
+    autofill(`${path}.unitPrice`, source.unitPrice);
+    autofill(`${path}.withholdingDays`, source.withholdingDays);
+    const wasRateSet = autofill(`${path}.rate`, source.rate);
+    if (wasRateSet && source.rate !== '') setValue(`${path}.rateUnit`, source.rateUnit);
+  }
+
+  function findInitialProduct(name: string): ProductValues | undefined {
+    return openedWith.values.products.find((product) => isSameText(product.pesticide, name));
+  }
+
+  function handlePesticideChosen(name: string): void {
+    // withholdingDays also depends on the crop, so it is not copied from another job.
+    const lastUsed = { ...products.get(foldText(name))?.source, withholdingDays: null };
+    autofillProduct(findInitialProduct(name) ?? productValuesOf(lastUsed));
+  }
+
+  /** Clears the values that were autofilled for `previousName`. */
+  function handlePesticideEdited(name: string, previousName: string): void {
+    if (!isSameText(name, previousName))
+      autofillProduct(findInitialProduct(name) ?? productValuesOf());
   }
 
   const lastUse = products.get(foldText(pesticide))?.source;
@@ -65,7 +83,8 @@ export function ProductFields({ index }: { index: number }): ReactNode {
           label={PRODUCT_LABELS.pesticide}
           isRequired
           selectMemory={() => products}
-          onChosen={fillFromLastUse}
+          onChosen={handlePesticideChosen}
+          onEdited={handlePesticideEdited}
         />
         <FormField
           name={`${path}.activeConstituent`}

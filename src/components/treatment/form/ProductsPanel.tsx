@@ -21,7 +21,7 @@ export function ProductsPanel(): ReactNode {
   }
 
   function askToRemove(index: number): void {
-    const { rateUnit, ...typed } = getValues(`products.${index}`);
+    const { rateUnit, autofilled, ...typed } = getValues(`products.${index}`);
     if (Object.values(typed).every((text) => text === '')) return remove(index);
     confirm({
       title: 'Remove this product?',

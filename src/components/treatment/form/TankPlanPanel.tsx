@@ -15,16 +15,18 @@ import { selectSetup, selectSetups } from '@/store/records/selectors';
 
 import { useOpenDraft } from './draftContext';
 import { TankPlanTable } from './TankPlanTable';
+import { useAutofill } from './useAutofill';
 
 /** Names the machine. The settings that were predicted stay as they are. */
 function SetupField(): ReactNode {
-  const { snapshot, setSnapshot, fill } = useOpenDraft();
+  const { snapshot, setSnapshot } = useOpenDraft();
+  const autofill = useAutofill();
   const setups = useAppSelector(selectSetups);
 
   function choose(setupId: string | null): void {
     const setupName = setups.find(({ id }) => id === setupId)?.name ?? null;
     setSnapshot({ ...snapshot, setupId, setupName });
-    fill('equipment', setupName ?? '');
+    autofill('equipment', setupName ?? '');
   }
 
   const options = [
@@ -79,6 +81,11 @@ export function TankPlanPanel(): ReactNode {
       ) : (
         <Text variant="caption">
           With the area, this works out the mix and what goes in each tank.
+        </Text>
+      )}
+      {products.length < typedProducts.length && Boolean(areaHa) && (
+        <Text variant="caption" tone="amber">
+          A product has no rate yet, so it is not in these amounts or costs.
         </Text>
       )}
       {tankSizeL === null && Boolean(areaHa) && (

@@ -8,6 +8,7 @@ import { Button, Columns, Icon, IconButton, Notice, Screen, Text } from '@/compo
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useLayout } from '@/hooks/useLayout';
 import { draftChanged } from '@/store/drafts/draftsSlice';
+import { selectIsOrphaned } from '@/store/drafts/submitDraft';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { DeadlinePanel } from './DeadlinePanel';
@@ -20,7 +21,6 @@ import { ProductsPanel } from './ProductsPanel';
 import { TankPlanPanel } from './TankPlanPanel';
 import { useDraftForm } from './useDraftForm';
 import { useFieldFocus } from './useFieldFocus';
-import { useFillFromMemory } from './useFillFromMemory';
 import { useSubmitDraft } from './useSubmitDraft';
 
 export function TreatmentForm(draft: DraftFrame): ReactNode {
@@ -28,12 +28,12 @@ export function TreatmentForm(draft: DraftFrame): ReactNode {
   const dispatch = useAppDispatch();
   const { isWide, isPhone } = useLayout();
   const isStorageFailing = useAppSelector((state) => state.activity.isStorageFailing);
+  const isOrphaned = useAppSelector((state) => selectIsOrphaned(state, draft));
   const discard = useDiscardDraft();
 
   const scroller = useRef<ScrollView>(null);
   const form = useDraftForm(draft.id);
   const focus = useFieldFocus(form);
-  const fill = useFillFromMemory(form, draft);
   const { submit, isSaving } = useSubmitDraft(draft.id, form, {
     goTo: focus.goTo,
     showTop: () => scroller.current?.scrollTo({ y: 0 }),
@@ -66,14 +66,26 @@ export function TreatmentForm(draft: DraftFrame): ReactNode {
           text="This device cannot store anything just now. Keep this form open, free some space and save."
         />
       )}
-      <Button label="Save treatment" variant="primary" onPress={submit} isBusy={isSaving} />
+      {isOrphaned && (
+        <Notice
+          tone="red"
+          text="These changes cannot be saved: the treatment has been deleted, or has not reached this device yet."
+        />
+      )}
+      <Button
+        label="Save treatment"
+        variant="primary"
+        disabled={isOrphaned}
+        onPress={submit}
+        isBusy={isSaving}
+      />
     </View>
   );
 
   return (
     <Screen title="Treatment details" onBack={goBack} actions={actions}>
       <FormProvider {...form}>
-        <OpenDraftContext value={{ ...draft, ...focus, fill, setSnapshot }}>
+        <OpenDraftContext value={{ ...draft, ...focus, setSnapshot }}>
           <Columns
             ref={scroller}
             footer={footer}

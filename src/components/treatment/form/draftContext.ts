@@ -5,13 +5,11 @@ import { requiredContext } from '@/contexts/requiredContext';
 import type { Draft } from '@/store/drafts/draft';
 
 import type { FieldFocus } from './useFieldFocus';
-import type { FillFromMemory } from './useFillFromMemory';
 
 /** A draft without its typed values, which react-hook-form holds while the form is open. */
 export type DraftFrame = Omit<Draft, 'values'>;
 
 interface OpenDraft extends DraftFrame, FieldFocus {
-  fill: FillFromMemory;
   setSnapshot(snapshot: PredictionSnapshot): void;
 }
 

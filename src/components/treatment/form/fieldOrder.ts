@@ -1,4 +1,4 @@
-import type { FormValues } from '@mistmark/domain';
+import type { FormValues, Product } from '@mistmark/domain';
 import type { FieldPathByValue } from 'react-hook-form';
 
 export type FieldName = FieldPathByValue<FormValues, string>;
@@ -7,7 +7,7 @@ const PICKED_FIELDS: readonly FieldName[] = ['treatmentDate', 'finishTime'];
 
 /** The fields as they run down the screen. */
 export function fieldOrder(productCount: number): { shown: FieldName[]; folded: FieldName[] } {
-  const ofEachProduct = (...fields: (keyof FormValues['products'][number])[]): FieldName[] =>
+  const ofEachProduct = (...fields: (keyof Product)[]): FieldName[] =>
     Array.from({ length: productCount }).flatMap((_, index) =>
       fields.map((field) => `products.${index}.${field}` as const),
     );

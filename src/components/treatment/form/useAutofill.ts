@@ -1,28 +1,25 @@
-import { useRef } from 'react';
-import { get } from 'react-hook-form';
+import { isReplaceable } from '@mistmark/domain';
+import { useFormContext } from 'react-hook-form';
 
-import type { DraftFrame } from './draftContext';
 import type { FieldName } from './fieldOrder';
-import type { DraftForm } from './useDraftForm';
 
-/** Fills a field unless the grower typed what is in it, and says whether it did. */
-export type FillFromMemory = (name: FieldName, value: string) => boolean;
+/** Sets field `name` to `value` unless the user typed its current value. Returns whether it did. */
+type Autofill = (name: FieldName, value: string) => boolean;
 
-/** What an earlier choice or a repeat put there gives way, or one product's rate would stay beside another's name. */
-export function useFillFromMemory(
-  { getValues, setValue }: DraftForm,
-  { kind, openedWith }: DraftFrame,
-): FillFromMemory {
-  const filled = useRef(new Map<FieldName, string>());
+/** 'products.0.rate' → 'products.0.autofilled.rate' */
+function getAutofilledPath(name: FieldName): string {
+  return name.replace(/\w+$/, 'autofilled.$&');
+}
+
+export function useAutofill(): Autofill {
+  const { getValues, setValue } = useFormContext();
   return (name, value) => {
-    const untyped: unknown[] = [
-      '',
-      filled.current.get(name),
-      kind !== 'edit' && get(openedWith.values, name),
-    ];
-    if (!untyped.includes(getValues(name).trim())) return false;
-    filled.current.set(name, value);
-    setValue(name, value, { shouldValidate: true });
+    const autofilledPath = getAutofilledPath(name);
+    if (!isReplaceable(getValues(name), getValues(autofilledPath))) return false;
+    if (getValues(name) !== value) {
+      setValue(autofilledPath, value);
+      setValue(name, value, { shouldValidate: value !== '' });
+    }
     return true;
   };
 }

@@ -5,7 +5,8 @@ import {
   type FormValues,
   type TreatmentDetails,
 } from '@mistmark/domain';
-import { useEffect, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useToday } from '@/hooks/useClock';
@@ -26,7 +27,7 @@ export function useDraftForm(draftId: string): DraftForm {
     shouldFocusError: false,
   });
 
-  const { subscribe } = form;
+  const { subscribe, getValues, setValue } = form;
   useEffect(
     () =>
       subscribe({
@@ -36,6 +37,15 @@ export function useDraftForm(draftId: string): DraftForm {
           store.dispatch(draftChanged({ id: draftId, values: formValuesSchema.parse(values) })),
       }),
     [draftId, store, subscribe],
+  );
+
+  // DraftSettingsScreen can change the stored date while this form is mounted beneath it.
+  useFocusEffect(
+    useCallback(() => {
+      const storedDate = selectDraft(store.getState(), draftId)?.values.treatmentDate;
+      if (storedDate !== undefined && storedDate !== getValues('treatmentDate'))
+        setValue('treatmentDate', storedDate, { shouldValidate: true });
+    }, [draftId, getValues, setValue, store]),
   );
   return form;
 }

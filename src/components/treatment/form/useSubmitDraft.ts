@@ -10,8 +10,8 @@ import { get, type FieldErrors } from 'react-hook-form';
 import { useSave } from '@/hooks/useSave';
 import type { StackNavigation } from '@/navigators/routes';
 import { draftDiscarded, selectDraft } from '@/store/drafts/draftsSlice';
+import { submitDraft } from '@/store/drafts/submitDraft';
 import { useAppStore } from '@/store/hooks';
-import { saveTreatment } from '@/store/records/treatmentEdits';
 
 import { fieldOrder, type FieldName } from './fieldOrder';
 import type { DraftForm } from './useDraftForm';
@@ -37,7 +37,7 @@ export function useSubmitDraft(
     const { weatherAt, timeOfDay } = draft.snapshot;
     if (isWeatherOutOfStep(weatherAt, momentOf(details.treatmentDate, timeOfDay))) return showTop();
 
-    await save(saveTreatment(draft, details), () => {
+    await save(submitDraft(draft), () => {
       if (draft.kind === 'edit') {
         navigation.popTo('TreatmentDetail', { treatmentId: draftId });
       } else {

@@ -9,7 +9,8 @@ import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import type { StackNavigation } from '@/navigators/routes';
 import type { Draft } from '@/store/drafts/draft';
 import { selectUnfinishedDrafts } from '@/store/drafts/draftsSlice';
-import { useAppSelector } from '@/store/hooks';
+import { resumeDraft } from '@/store/drafts/openDrafts';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 function statusOf({ kind, values, snapshot }: Draft, today: string): Status {
   const date = calendarDateSchema.safeParse(values.treatmentDate).data;
@@ -30,6 +31,7 @@ function statusOf({ kind, values, snapshot }: Draft, today: string): Status {
 
 export function DraftList(): ReactNode {
   const navigation = useNavigation<StackNavigation>();
+  const dispatch = useAppDispatch();
   const drafts = useAppSelector(selectUnfinishedDrafts);
   const discard = useDiscardDraft();
   const today = useToday();
@@ -44,7 +46,9 @@ export function DraftList(): ReactNode {
         <View className="flex-1">
           <StatusRow
             {...status}
-            onPress={() => navigation.navigate('TreatmentForm', { draftId: draft.id })}
+            onPress={() =>
+              navigation.navigate('TreatmentForm', { draftId: dispatch(resumeDraft(draft)) })
+            }
           />
         </View>
         <IconButton
