@@ -92,6 +92,11 @@ module.exports = defineConfig([
           selector: 'Literal[value=/#[0-9a-f]{6}|rgba?\\(/i]',
           message: 'Colours are written in src/theme.ts.',
         },
+        {
+          selector: 'Literal[value=/(?=.*\\bshrink\\b)(?=.*\\bgrow\\b).*\\bbasis-/]',
+          message:
+            'Yoga sets flex-basis to 0 on a sole grow+shrink child, so its row never wraps on native. Replace shrink with max-w-full.',
+        },
         { selector: "Identifier[name='__DEV__']", message: 'Stand-ins are handed in by dev/.' },
       ],
     },

@@ -57,7 +57,6 @@ function fail(message: string): never {
 
 async function openPhoto(uri: string): Promise<Work> {
   const photo = await photoEditor.upright(uri).catch(() => fail(NOT_A_PHOTO));
-  if (photo.width * photo.height > API_LIMITS.imagePixels) fail(PHOTO_LIMIT_MESSAGE);
   return { photo, crop: wholePhoto(photo) };
 }
 
@@ -87,6 +86,8 @@ export function useCardCapture(card: LocalCard): CardCapture {
     const picked = await pickPhoto(source);
     if (picked === 'cancelled') return null;
     if (typeof picked === 'string') fail(source === 'camera' ? NO_CAMERA[picked] : NOT_A_PHOTO);
+    // Checked before decoding, which allocates 4 bytes per pixel.
+    if (picked.width * picked.height > API_LIMITS.imagePixels) fail(PHOTO_LIMIT_MESSAGE);
     const opened = await openPhoto(picked.uri);
     // An accepted result, and its photo, stay until another is accepted.
     if (card.status !== 'analysed') await save(attachPhoto(card, opened.photo.uri));

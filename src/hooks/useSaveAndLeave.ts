@@ -9,16 +9,24 @@ import { useSave } from './useSave';
 export function useSaveAndLeave(hasUnsavedText: boolean): {
   isSaving: boolean;
   saveAndLeave(edit: AppThunk<Promise<void>>): Promise<void>;
+  /** For a delete, so that the screen does not render without its row during the pop animation. */
+  leaveAndSave(edit: AppThunk<Promise<void>>): Promise<void>;
 } {
   const navigation = useNavigation();
   const allowLeaving = useLeaveGuard(hasUnsavedText);
   const { save, isSaving } = useSave();
+
+  function leaveScreen(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
   return {
     isSaving,
-    saveAndLeave: (edit) =>
-      save(edit, () => {
-        allowLeaving();
-        navigation.goBack();
-      }),
+    saveAndLeave: (edit) => save(edit, leaveScreen),
+    leaveAndSave(edit) {
+      leaveScreen();
+      return save(edit);
+    },
   };
 }

@@ -1,34 +1,50 @@
 import type { Position } from '@mistmark/domain';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
-// A browser answers the permission question only with its first fix, so that has a limit too.
-const TIMEOUTS_MS = { permission: 45_000, fix: 12_000 };
-const ACCURACIES = { rough: Location.Accuracy.Balanced, exact: Location.Accuracy.Highest };
+// A browser resolves the permission request only with its first fix, so that needs a timeout too.
+const PERMISSION_TIMEOUT_MS = 45_000;
 
-/** Permission that has not been asked for yet is not denial. */
+// Below Accuracy.High, Android rarely uses GPS and gets no fix outside mobile coverage.
+const FIX_OPTIONS = {
+  rough: { accuracy: Location.Accuracy.High, timeoutMs: 12_000, maxErrorM: Infinity },
+  exact: { accuracy: Location.Accuracy.Highest, timeoutMs: 30_000, maxErrorM: 100 },
+};
+
+export class LocationDeniedError extends Error {}
+export class InaccurateFixError extends Error {}
+
+/** Android also reports an expired one-time grant as denied, but with canAskAgain set. */
 export async function isLocationDenied(): Promise<boolean> {
-  return (
-    (await Location.getForegroundPermissionsAsync()).status === Location.PermissionStatus.DENIED
-  );
+  const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  const canPrompt = Platform.OS === 'android' && canAskAgain;
+  return status === Location.PermissionStatus.DENIED && !canPrompt;
 }
 
-function within<Result>(timeoutMs: number, work: Promise<Result>): Promise<Result> {
+function applyTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('No position in time')), timeoutMs);
-    void work.then(resolve, reject).finally(() => clearTimeout(timer));
+    const timer = setTimeout(
+      () => reject(new Error(`Location request timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
 
-/** Asks for permission if need be. Rejects when that is denied or the fix is too slow. */
-export async function findPosition(accuracy: keyof typeof ACCURACIES): Promise<Position> {
-  const { status } = await within(
-    TIMEOUTS_MS.permission,
+/** Requests permission if needed. Rejects on denial, on timeout, or if the error exceeds maxErrorM. */
+export async function findPosition(precision: keyof typeof FIX_OPTIONS): Promise<Position> {
+  const { accuracy, timeoutMs, maxErrorM } = FIX_OPTIONS[precision];
+  const { status } = await applyTimeout(
     Location.requestForegroundPermissionsAsync(),
+    PERMISSION_TIMEOUT_MS,
   );
-  if (status !== Location.PermissionStatus.GRANTED) throw new Error('Location is denied');
+  if (status !== Location.PermissionStatus.GRANTED)
+    throw new LocationDeniedError(`Location permission status is ${status}`);
 
-  // Without maximumAge, a browser would give the last card's position again.
-  const options = { accuracy: ACCURACIES[accuracy], maximumAge: 0 };
-  const { coords } = await within(TIMEOUTS_MS.fix, Location.getCurrentPositionAsync(options));
+  // Without maximumAge, a browser returns the cached position of the previous card.
+  const options = { accuracy, maximumAge: 0 };
+  const { coords } = await applyTimeout(Location.getCurrentPositionAsync(options), timeoutMs);
+  if ((coords.accuracy ?? 0) > maxErrorM)
+    throw new InaccurateFixError(`Fix accuracy ${coords.accuracy} m exceeds ${maxErrorM} m`);
   return { latitude: coords.latitude, longitude: coords.longitude };
 }

@@ -1,7 +1,9 @@
 import * as ImagePicker from 'expo-image-picker';
 
+import type { Photo } from './contracts';
+
 export type PhotoSource = 'camera' | 'library';
-export type Picked = { uri: string } | 'cancelled' | 'denied' | 'unavailable';
+export type Picked = Photo | 'cancelled' | 'denied' | 'unavailable';
 
 const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
 

@@ -9,6 +9,7 @@ export const ipad = {
       container: 'A',
       isLocked: false,
       location: 'granted',
+      locationAccuracyM: 5,
       hasCameraAccess: true,
       nextPhoto: null,
       uploads: [],
@@ -32,7 +33,9 @@ export const location = {
   PermissionStatus: { GRANTED: 'granted', DENIED: 'denied' },
   getForegroundPermissionsAsync: locationPermission,
   requestForegroundPermissionsAsync: locationPermission,
-  getCurrentPositionAsync: async () => ({ coords: { latitude: -31.65321, longitude: 116.66612 } }),
+  getCurrentPositionAsync: async () => ({
+    coords: { latitude: -31.65321, longitude: 116.66612, accuracy: ipad.locationAccuracyM },
+  }),
 };
 
 class Directory {

@@ -1,11 +1,23 @@
 import { formatPosition, type Position } from '@mistmark/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button, Field, Notice, Text } from '@/components/ui';
-import { findPosition, isLocationDenied } from '@/services/location';
+import { onReturnToForeground } from '@/services/foreground';
+import {
+  findPosition,
+  InaccurateFixError,
+  isLocationDenied,
+  LocationDeniedError,
+} from '@/services/location';
+
+function describeFixError(error: Error): string {
+  return error instanceof InaccurateFixError
+    ? 'The position is too rough to mark a card. Turn on precise location and try again in the open, or save without it.'
+    : 'No position was found. Try again in the open, or save without it.';
+}
 
 /** The fix is found beside the form, so a slow one never holds up Save. */
 export function GpsField(): ReactNode {
@@ -16,13 +28,23 @@ export function GpsField(): ReactNode {
     queryKey: ['is location denied'],
     queryFn: isLocationDenied,
   });
-  const { mutate, isPending, isError } = useMutation({
+  const { mutate, isPending, error, reset } = useMutation({
     mutationFn: () => findPosition('exact'),
     onSuccess: (found) => onChange(found),
-    onError: () => refetch(),
   });
 
-  if (isDenied) {
+  // The user can grant the permission in the system settings while the app is in the background.
+  const wasRequestDenied = error instanceof LocationDeniedError;
+  useEffect(
+    () =>
+      onReturnToForeground(() => {
+        if (wasRequestDenied) reset();
+        void refetch();
+      }),
+    [refetch, reset, wasRequestDenied],
+  );
+
+  if (isDenied || wasRequestDenied) {
     return (
       <Notice
         icon="location-off"
@@ -31,12 +53,7 @@ export function GpsField(): ReactNode {
     );
   }
   return (
-    <Field
-      label="GPS position"
-      error={
-        isError ? 'No position was found. Try again in the open, or save without it.' : undefined
-      }
-    >
+    <Field label="GPS position" error={error ? describeFixError(error) : undefined}>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Button label="Use GPS" icon="my-location" onPress={mutate} isBusy={isPending} />
         <Text tone={position ? 'plain' : 'muted'} className="grow">

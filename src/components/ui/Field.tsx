@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { useLayout } from '@/hooks/useLayout';
 
 import { Icon, type IconName } from './Icon';
@@ -21,6 +22,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useErrorAnnouncement(error);
   return (
     <View className="gap-0.5">
       <View className="flex-row justify-between gap-2">

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
+
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,11 +21,12 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'blue', icon, actions = [] }: Props): ReactNode {
+  useErrorAnnouncement(tone === 'red' ? text : undefined);
   return (
     <View
       className={`min-h-12 flex-row flex-wrap items-center gap-2 rounded-control border bg-panel px-3.5 py-2 ${KINDS[tone].border}`}
     >
-      <View className="min-h-8 shrink grow basis-72 flex-row items-center gap-2.5">
+      <View className="min-h-8 max-w-full grow basis-72 flex-row items-center gap-2.5">
         <Icon icon={icon ?? KINDS[tone].icon} tone={tone} />
         <Text
           role={tone === 'red' ? 'alert' : 'status'}

@@ -39,7 +39,12 @@ export function Sheet({ title, onClose, isWide = false, children }: Props): Reac
             </Heading>
             <IconButton label="Close" icon="close" onPress={onClose} />
           </View>
-          <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-3 p-4 pt-1">
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            className="grow-0"
+            contentContainerClassName="gap-3 p-4 pt-1"
+          >
             {children}
           </ScrollView>
         </View>

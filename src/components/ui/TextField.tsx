@@ -35,6 +35,8 @@ export function InputBox({
         autoCorrect={false}
         autoComplete="off"
         keyboardAppearance="dark"
+        // Also adds a Done button to the iPhone's decimal pad, which has no return key.
+        enterKeyHint={props.multiline ? undefined : 'done'}
         placeholderTextColor={colors.hint}
         maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         onFocus={(event) => {

@@ -13,9 +13,13 @@ function revealFocusedField(): void {
 
 export const KeyboardRoot: typeof Native.KeyboardRoot = ({ children }) => children;
 
-export const KeyboardScrollView: typeof Native.KeyboardScrollView = (props) => (
+export const KeyboardScrollView: typeof Native.KeyboardScrollView = ({ hasFooter, ...props }) => (
   <ScrollView onFocus={revealFocusedField} onLayout={revealFocusedField} {...props} />
 );
+
+export const KeyboardFooter: typeof Native.KeyboardFooter = ({ children }) => children;
+
+export const KeyboardSpacer: typeof Native.KeyboardSpacer = () => null;
 
 export const useIsKeyboardOpen: typeof Native.useIsKeyboardOpen = () =>
   useWindowDimensions().height < SHRUNKEN_HEIGHT &&

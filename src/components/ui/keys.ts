@@ -25,6 +25,11 @@ const ARROWS: Record<string, { label: string; dx: number; dy: number }> = {
   ArrowDown: { label: 'Move down', dx: 0, dy: 1 },
 };
 const STEPS_WITH_SHIFT = 10;
+// A screen reader sends these actions to a view with role="slider".
+const SLIDER_ACTION_KEYS: Record<string, string> = {
+  increment: 'ArrowRight',
+  decrement: 'ArrowLeft',
+};
 
 /** Lets whatever can be dragged also be moved by arrow keys and by a screen reader's actions. */
 export function movableWithoutPointer(onMove: (dx: number, dy: number) => void): ViewProps {
@@ -42,7 +47,11 @@ export function movableWithoutPointer(onMove: (dx: number, dy: number) => void):
     ...keyboard,
     accessible: true,
     tabIndex: 0,
-    accessibilityActions: Object.entries(ARROWS).map(([name, { label }]) => ({ name, label })),
-    onAccessibilityAction: ({ nativeEvent }) => move(nativeEvent.actionName, 1),
+    accessibilityActions: [
+      ...Object.entries(ARROWS).map(([name, { label }]) => ({ name, label })),
+      ...Object.keys(SLIDER_ACTION_KEYS).map((name) => ({ name })),
+    ],
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+      move(SLIDER_ACTION_KEYS[actionName] ?? actionName, 1),
   };
 }

@@ -111,6 +111,7 @@ export function HourStrip({
     <FlatList
       ref={list}
       horizontal
+      keyboardShouldPersistTaps="handled"
       data={hours}
       keyExtractor={({ weather }) => weather.time}
       getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}

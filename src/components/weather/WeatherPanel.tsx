@@ -54,7 +54,7 @@ export function WeatherPanel({ view }: PlanProps): ReactNode {
   return (
     <Panel surface="glass" order={2}>
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="shrink grow basis-60">
+        <View className="max-w-full grow basis-60">
           <Heading>Weather</Heading>
           <WeatherOriginLine view={view} />
         </View>

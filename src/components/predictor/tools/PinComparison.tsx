@@ -28,7 +28,7 @@ export function PinComparison({ view, inputs }: ValidPlanProps): ReactNode {
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-2">
-        <Text variant="hint" className="shrink grow basis-48">
+        <Text variant="hint" className="max-w-full grow basis-48">
           {pinned ? sincePinning : 'Pin these settings to compare others with them.'}
         </Text>
         {changes.length > 0 && (

@@ -35,8 +35,11 @@ export function RecordActions({ record }: { record: WholeRecord }): ReactNode {
       title: 'Delete this treatment?',
       text: `${jobId} will leave your list on every device. The server keeps it until at least ${formatCalendarDate(retainUntil(treatmentDate))}, and an export can include it until then.`,
       confirmLabel: 'Delete treatment',
-      onConfirm: () =>
-        save(deleteTreatment(id), () => navigation.popTo('Tabs', { screen: 'Treatments' })),
+      onConfirm() {
+        // Navigates first, or the pop animation would show MissingScreen.
+        navigation.popTo('Tabs', { screen: 'Treatments' });
+        void save(deleteTreatment(id));
+      },
     });
 
   return (
