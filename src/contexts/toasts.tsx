@@ -14,7 +14,7 @@ interface Toast {
 
 const SHOWN_MS = { plain: 3000, toReadOrAnswer: 7000 };
 
-const [ShowToast, useShowToast] = requiredContext<(toast: Toast) => void>('A toast');
+const [ShowToast, useShowToast] = requiredContext<(toast: Toast | null) => void>('A toast');
 export { useShowToast };
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import {
 } from '@mistmark/domain';
 import { useMemo } from 'react';
 
+import type { Draft } from '@/store/drafts/draft';
 import { useAppSelector } from '@/store/hooks';
 import { readPlan, type Plan, type ReadPlan } from '@/store/plan/plan';
 import type { SendToPlan } from '@/store/plan/planSlice';
@@ -23,6 +24,8 @@ export interface PlanView extends ReadPlan {
   pinnedInputs: PredictionInputs | null;
   setup: SprayerSetup | undefined;
   rig: Rig;
+  /** Set if the plan holds a draft's inputs, and undefined in the Predictor tab. */
+  draftKind: Draft['kind'] | undefined;
 }
 
 export interface PlanProps {
@@ -34,7 +37,7 @@ export interface ValidPlanProps extends PlanProps {
   inputs: PredictionInputs;
 }
 
-export function usePlanView(plan: Plan, send: SendToPlan): PlanView {
+export function usePlanView(plan: Plan, send: SendToPlan, draftKind?: Draft['kind']): PlanView {
   const now = useNow();
   const setup = useAppSelector((state) => selectSetup(state, plan.setupId));
   return useMemo(
@@ -47,7 +50,8 @@ export function usePlanView(plan: Plan, send: SendToPlan): PlanView {
       pinnedInputs: plan.pinned && readPlan(plan.pinned, now).inputs,
       setup,
       rig: setup ?? DEFAULT_RIG,
+      draftKind,
     }),
-    [plan, send, now, setup],
+    [plan, send, now, setup, draftKind],
   );
 }

@@ -25,7 +25,7 @@ function DraftWorkbench({
     planOf(draft.snapshot, calendarDateSchema.safeParse(draft.values.treatmentDate).data ?? null),
   );
   const [plan, send] = useReducer(planSlice.reducer, opened);
-  const view = usePlanView(plan, send);
+  const view = usePlanView(plan, send, draft.kind);
   const allowLeaving = useLeaveGuard(plan !== opened);
 
   return (

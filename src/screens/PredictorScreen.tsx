@@ -32,7 +32,7 @@ export function PredictorScreen({ navigation, route }: TabScreenProps<'Predictor
         linkedJobId !== undefined && (
           <Notice
             icon="edit-note"
-            text={`Save carries on with the details of ${linkedJobId || 'your draft'}.`}
+            text={`These settings are for ${linkedJobId || 'your draft'}. Save opens its details, already filled in.`}
             actions={[
               {
                 label: 'Start another',

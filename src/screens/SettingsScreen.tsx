@@ -7,6 +7,7 @@ import { Button, Column, FactList, Notice, Panel, Screen, Text } from '@/compone
 import { useAccount } from '@/contexts/account';
 import { useConfirm } from '@/contexts/confirmations';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { selectUnfinishedDrafts } from '@/store/drafts/draftsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { MAY_BE_SHARED } from '@/store/session';
 import { selectBacklog } from '@/store/sync/queue';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
   const { isSyncing, syncError } = useAppSelector((state) => state.activity);
   const lastSyncAt = useAppSelector((state) => state.cursor.lastSyncAt);
   const backlog = useAppSelector(selectBacklog);
+  const draftCount = useAppSelector((state) => selectUnfinishedDrafts(state).length);
   const confirm = useConfirm();
   const problem = useIsOnline()
     ? (syncError ?? backlog?.error)
@@ -64,6 +66,7 @@ export function SettingsScreen(): ReactNode {
             facts={[
               ['Last sync', lastSyncAt === null ? 'Not yet' : formatInstant(lastSyncAt)],
               ['Waiting to sync', backlog ? describeBacklog(backlog) : 'Nothing'],
+              ['Drafts, on this device only', draftCount === 0 ? 'None' : String(draftCount)],
             ]}
           />
           {problem !== undefined && <Notice tone="amber" icon="cloud-off" text={problem} />}

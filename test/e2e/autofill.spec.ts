@@ -83,3 +83,15 @@ test('a value is still treated as autofilled after a reload', async ({
   await grower.fill({ Pesticide: 'Oil' });
   await grower.seesValues({ 'Active constituent': '', Rate: '' });
 });
+
+test('an edited rate is compared with the previous job, not with the record itself', async ({
+  visitor: grower,
+  account,
+}) => {
+  await account.store({ jobId: 'J-040', treatmentDate: '2026-02-02', rate: 290 });
+  await account.store({ jobId: 'J-041', rate: 2900 });
+  await grower.signIn(account.email);
+  await grower.row('J-041').click();
+  await grower.tap('Edit details');
+  await grower.sees('Last used at 290 mL/ha');
+});

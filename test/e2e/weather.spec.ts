@@ -206,3 +206,10 @@ test('a spray time later today can be moved to yesterday', async ({ grower }) =>
   await grower.tap('It was yesterday');
   await grower.seesValues({ 'Treatment date': '2027-01-06' });
 });
+
+test('the right arrow key selects the next forecast hour', async ({ grower, server }) => {
+  server.parts.weather.mode = 'week';
+  await grower.tap('New prediction', 'Load forecast');
+  await grower.group('Forecast hours').press('ArrowRight');
+  await grower.seesValues({ 'Time of day': '10:00' });
+});

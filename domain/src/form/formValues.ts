@@ -88,6 +88,7 @@ export function repeatValuesOf(details: TreatmentDetails): FormValues {
     jobId: '',
     treatmentDate: '',
     finishTime: '',
+    notes: '',
     products: values.products.map(copyProductForRepeat),
     autofilled: { equipment, operatorLicence, operatorContact },
   };

@@ -16,6 +16,7 @@ import {
   formatInstant,
   formatRate,
   formatWithOwnOffset,
+  instantWithOffset,
   isConcentration,
   PRODUCT_LABELS,
   productsOf,
@@ -117,7 +118,10 @@ export function recordFacts({ treatment, prediction }: WholeRecord): FactSection
     section('Record', [
       ['Due by', formatCalendarDate(recordDeadline(treatmentDate))],
       ['Recorded', formatWithOwnOffset(treatment.recordedAt)],
-      ['Last changed', formatInstant(lastChangedAt(treatment, prediction))],
+      [
+        'Last changed',
+        formatWithOwnOffset(instantWithOffset(lastChangedAt(treatment, prediction))),
+      ],
       ['Deleted', deletedAt && formatInstant(deletedAt)],
       ['Keep until', formatCalendarDate(retainUntil(treatmentDate))],
     ]),

@@ -24,6 +24,18 @@ import { lastChangedAt, type WholeRecord } from './recordFacts';
 type Cell = string | number | null;
 type Column = [heading: string, cell: Cell];
 
+const START_TIME_COLUMN = 'Start time';
+const LEADING_COLUMNS = [
+  TREATMENT_LABELS.jobId,
+  TREATMENT_LABELS.treatmentDate,
+  START_TIME_COLUMN,
+  TREATMENT_LABELS.finishTime,
+  PRODUCT_LABELS.pesticide,
+  PRODUCT_LABELS.activeConstituent,
+  PRODUCT_LABELS.rate,
+  PRODUCT_LABELS.rateUnit,
+];
+
 const MONTH_PATTERN =
   '(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?)';
 
@@ -68,7 +80,7 @@ function sprayingColumns({ treatment, prediction, cards }: WholeRecord, today: s
       'Earliest harvest',
       earliestHarvestDate(finishDate(treatment, timeOfDay), productsOf(treatment)),
     ],
-    ['Start time', timeOfDay],
+    [START_TIME_COLUMN, timeOfDay],
     ['Set-up', keptAsText(prediction.setupName)],
     [inputLabel('nozzleSize'), prediction.nozzleSize],
     [inputLabel('adjuvant'), prediction.adjuvant ? 'Yes' : 'No'],
@@ -97,5 +109,9 @@ export function recordsCsv(records: readonly WholeRecord[], today: string): stri
       Object.fromEntries([...details, ...productColumns(product), ...spraying]),
     );
   });
-  return Papa.BYTE_ORDER_MARK + Papa.unparse(rows, { quotes: (cell) => typeof cell === 'string' });
+  const columns = [...new Set([...LEADING_COLUMNS, ...Object.keys(rows[0] ?? {})])];
+  return (
+    Papa.BYTE_ORDER_MARK +
+    Papa.unparse(rows, { columns, quotes: (cell) => typeof cell === 'string' })
+  );
 }

@@ -46,11 +46,15 @@ export function formatInstant(instant: string | number): string {
   return format(new Date(instant), 'EEE d MMM yyyy, HH:mm');
 }
 
+const MAX_DAYS_WITHOUT_YEAR = 90;
+
 /** "today", "tomorrow", "yesterday" or "Mon 11 Jan". */
 export function formatNearbyDate(calendarDate: string, today: string): string {
   if (calendarDate === today) return 'today';
   if (calendarDate === daysAfter(today, 1)) return 'tomorrow';
   if (calendarDate === daysAfter(today, -1)) return 'yesterday';
+  const distanceMs = Math.abs(Date.parse(calendarDate) - Date.parse(today));
+  if (distanceMs > MAX_DAYS_WITHOUT_YEAR * DAY_MS) return formatCalendarDate(calendarDate);
   return format(momentOf(calendarDate), 'EEE d MMM');
 }
 

@@ -7,12 +7,20 @@ interface Props {
   title: string;
   picture: ReactNode;
   problem?: string;
+  warning?: string;
   buttons: ReactNode;
   children: ReactNode;
 }
 
 /** The picture takes all the room that is left and never scrolls, so it can be dragged on. */
-export function CaptureLayout({ title, picture, problem, buttons, children }: Props): ReactNode {
+export function CaptureLayout({
+  title,
+  picture,
+  problem,
+  warning,
+  buttons,
+  children,
+}: Props): ReactNode {
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > height;
   return (
@@ -24,6 +32,7 @@ export function CaptureLayout({ title, picture, problem, buttons, children }: Pr
         <ScrollView tabIndex={0} className="grow-0">
           <Panel title={title}>{children}</Panel>
         </ScrollView>
+        {warning !== undefined && <Notice tone="amber" text={warning} />}
         {problem !== undefined && <Notice tone="red" text={problem} />}
         <View className="flex-row flex-wrap gap-3">{buttons}</View>
       </View>

@@ -1,11 +1,12 @@
 import { dragCorner, slideCrop, type Corner, type Crop, type Size } from '@mistmark/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { movableWithoutPointer } from '@/components/ui/keys';
 
 import { PHOTO_MARGIN, PhotoOverlay } from './FittedPhoto';
+import { useCropDrag, type CropDrag } from './useCropDrag';
 
 const CORNERS: (Corner & { label: string })[] = [
   { label: 'Top left corner', isLeft: true, isTop: true },
@@ -22,7 +23,7 @@ interface Props {
   onChange(crop: Crop): void;
 }
 
-interface HandleProps extends Props {
+interface HandleProps extends CropDrag, Pick<Props, 'photo' | 'scale'> {
   label: string;
   place: ViewStyle;
   /** The crop after this handle has moved so many of the photo's pixels. */
@@ -36,20 +37,23 @@ function Handle({
   moved,
   photo,
   scale,
-  crop,
-  onChange,
+  beginDrag,
+  updateDrag,
   children,
 }: HandleProps): ReactNode {
-  const [atTouch, setAtTouch] = useState<Crop | null>(null);
   const keyStep = Math.ceil(Math.max(photo.width, photo.height) / KEY_STEPS_ACROSS_PHOTO);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(() => setAtTouch(crop))
+    .onBegin(beginDrag)
     .onUpdate(({ translationX, translationY }) =>
-      onChange(moved(atTouch ?? crop, translationX / scale, translationY / scale)),
-    )
-    .onFinalize(() => setAtTouch(null));
+      updateDrag((startCrop) => moved(startCrop, translationX / scale, translationY / scale)),
+    );
+
+  function moveBySteps(dx: number, dy: number): void {
+    beginDrag();
+    updateDrag((startCrop) => moved(startCrop, dx * keyStep, dy * keyStep));
+  }
 
   return (
     <GestureDetector gesture={drag}>
@@ -57,7 +61,7 @@ function Handle({
         collapsable={false}
         role="button"
         aria-label={label}
-        {...movableWithoutPointer((dx, dy) => onChange(moved(crop, dx * keyStep, dy * keyStep)))}
+        {...movableWithoutPointer(moveBySteps)}
         style={{ position: 'absolute', ...place }}
       >
         {children}
@@ -66,8 +70,9 @@ function Handle({
   );
 }
 
-export function CropFrame(props: Props): ReactNode {
-  const { photo, scale, crop } = props;
+export function CropFrame({ photo, scale, crop, onChange }: Props): ReactNode {
+  const cropDrag = useCropDrag(crop, onChange);
+  const handleProps = { photo, scale, ...cropDrag };
   const [left, top, width, height] = [
     crop.x * scale,
     crop.y * scale,
@@ -82,7 +87,7 @@ export function CropFrame(props: Props): ReactNode {
         litPath={`M${crop.x} ${crop.y}h${crop.w}v${crop.h}h${-crop.w}Z`}
       />
       <Handle
-        {...props}
+        {...handleProps}
         label="Crop area"
         place={{ left: left + PHOTO_MARGIN, top: top + PHOTO_MARGIN, width, height }}
         moved={(from, dx, dy) => slideCrop(from, dx, dy, photo)}
@@ -91,7 +96,7 @@ export function CropFrame(props: Props): ReactNode {
       </Handle>
       {CORNERS.map((corner) => (
         <Handle
-          {...props}
+          {...handleProps}
           key={corner.label}
           label={corner.label}
           place={{

@@ -43,8 +43,7 @@ export function CropStep({
       }
     >
       <Text variant="hint">
-        Drag the corners just inside the card, leaving out staples and thumb marks. Arrow keys move
-        them too.
+        Drag the corners just inside the card, leaving out staples and thumb marks.
       </Text>
       <Figure label="Crop size" value={`${crop.w} × ${crop.h} px`} />
     </CaptureLayout>

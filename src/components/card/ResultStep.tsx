@@ -1,7 +1,7 @@
-import { formatPct } from '@mistmark/domain';
+import { formatPct, type CardMeasurement } from '@mistmark/domain';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Legend, Notice, SwitchField } from '@/components/ui';
+import { Button, Legend, SwitchField } from '@/components/ui';
 import type { CardCapture, CardResult } from '@/hooks/useCardCapture';
 import { stainColors } from '@/theme';
 
@@ -18,6 +18,14 @@ interface Props {
   onAccepted(): void;
 }
 
+function getCropWarning({ outOfFrame, isLooseCrop }: CardMeasurement): string | undefined {
+  if (outOfFrame)
+    return 'The card may not be in frame: too little of this crop looks like one. You can still accept it.';
+  if (isLooseCrop)
+    return 'The dimmed part is not card, and lowers the figure. A tighter crop will read truer.';
+  return undefined;
+}
+
 export function ResultStep({
   result,
   predictedPct,
@@ -25,11 +33,12 @@ export function ResultStep({
   onCropAgain,
   onAccepted,
 }: Props): ReactNode {
-  const { coveragePct, bluePct, darkPct, outOfFrame, isLooseCrop } = result.measurement;
+  const { coveragePct, bluePct, darkPct } = result.measurement;
   const [isMaskShown, setMaskShown] = useState(true);
   return (
     <CaptureLayout
       title="Measured coverage"
+      warning={getCropWarning(result.measurement)}
       picture={
         <FittedPhoto photo={result.cutOut}>
           {(scale) => isMaskShown && <StainMask {...result} scale={scale} />}
@@ -50,18 +59,6 @@ export function ResultStep({
       }
     >
       <CardFigures actualPct={coveragePct} predictedPct={predictedPct} />
-      {outOfFrame && (
-        <Notice
-          tone="amber"
-          text="The card may not be in frame: too little of this crop looks like one. You can still accept it."
-        />
-      )}
-      {isLooseCrop && !outOfFrame && (
-        <Notice
-          tone="amber"
-          text="The dimmed part is not card, and lowers the figure. A tighter crop will read truer."
-        />
-      )}
       <SwitchField label="Show droplet mask" value={isMaskShown} onChange={setMaskShown} />
       <Legend
         entries={[

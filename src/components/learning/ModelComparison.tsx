@@ -70,8 +70,8 @@ export function ModelComparison(learning: CardLearning): ReactNode {
           <AgreementChart points={shown} />
           <Legend
             entries={[
-              ['Prediction (ring)', tones.plain],
-              ['From your cards (dot)', tones.blue],
+              ['Prediction', tones.plain, 'ring'],
+              ['From your cards', tones.blue],
             ]}
           />
           <Text variant="caption">

@@ -32,7 +32,7 @@ function AdjuvantInput(): ReactNode {
 const MemoizedDateTimeField = memo(DateTimeField);
 
 function TimeInput(): ReactNode {
-  const { plan, send, timeOfDay, date, today } = useLivePlan();
+  const { plan, send, timeOfDay, date, today, draftKind } = useLivePlan();
   const setTime = useSetTime(plan.sprayDate, send);
   const usesCurrentTime = plan.timeOfDay === null;
   return (
@@ -42,7 +42,7 @@ function TimeInput(): ReactNode {
       value={timeOfDay}
       onChange={setTime}
       aside={usesCurrentTime ? 'now' : formatNearbyDate(date, today)}
-      clearLabel={usesCurrentTime ? undefined : 'Now'}
+      clearLabel={usesCurrentTime || draftKind === 'edit' ? undefined : 'Now'}
     />
   );
 }
@@ -50,7 +50,7 @@ function TimeInput(): ReactNode {
 export const SprayerPanel = memo(function SprayerPanel(): ReactNode {
   return (
     <Panel title="Sprayer" surface="glass" order={1}>
-      <FieldRow least={190}>
+      <FieldRow least={190} maxColumns={3}>
         <InputStepper name="volumeLHa" />
         <InputStepper name="speedKmh" />
         <InputStepper name="boomHeightCm" />

@@ -1,11 +1,13 @@
 import type { PredictionInputs } from '@mistmark/domain';
-import { memo, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { memo, useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import { SetupPicker } from '@/components/setup/SetupPicker';
 import { Columns, Screen } from '@/components/ui';
 import { PlanBackdrop } from '@/components/weather/PlanBackdrop';
 import { WeatherPanel } from '@/components/weather/WeatherPanel';
+import { useShowToast } from '@/contexts/toasts';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useLayout } from '@/hooks/useLayout';
 import type { PlanProps } from '@/hooks/usePlanView';
@@ -34,7 +36,13 @@ const WorkbenchLayout = memo(function WorkbenchLayout({
   onBack,
   onEditSetup,
 }: Props): ReactNode {
-  const { isWide } = useLayout();
+  const { isWide, isPhone } = useLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollToTools = useCallback(() => {
+    // On a phone the tools panel can be taller than the viewport, so its top would scroll away.
+    if (!isPhone) requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }, [isPhone]);
+
   return (
     <Screen
       title={title}
@@ -44,6 +52,7 @@ const WorkbenchLayout = memo(function WorkbenchLayout({
     >
       {!isWide && <CompactGauge view={view} />}
       <Columns
+        ref={scrollRef}
         isSideFirst
         side={
           isWide && (
@@ -66,7 +75,7 @@ const WorkbenchLayout = memo(function WorkbenchLayout({
         <SprayerPanel />
         <WeatherPanel view={view} />
         {!isWide && <AdvicePanel view={view} hasVerdict={false} />}
-        <ToolsPanel view={view} />
+        <ToolsPanel view={view} onToolChange={scrollToTools} />
       </Columns>
     </Screen>
   );
@@ -77,6 +86,11 @@ export function Workbench(props: Props): ReactNode {
   const livePlan = useMemo(() => ({ ...view, onSave }), [view, onSave]);
   // The advice and tool panels render one frame later, so they do not delay the gauge's paint.
   const deferredProps = useAfterPaint(props);
+
+  // An Undo toast acts on this plan, so it is dismissed when the screen loses focus.
+  const showToast = useShowToast();
+  useFocusEffect(useCallback(() => () => showToast(null), [showToast]));
+
   return (
     <LivePlanContext value={livePlan}>
       <WorkbenchLayout {...deferredProps} />

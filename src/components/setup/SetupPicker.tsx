@@ -1,12 +1,15 @@
 import { describeSettings, type SprayerSetup } from '@mistmark/domain';
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Button, Icon, IconButton, Sheet, StatusRow, Text } from '@/components/ui';
-import { useLayout } from '@/hooks/useLayout';
 import { useAppSelector } from '@/store/hooks';
 import { planActions, type SendToPlan } from '@/store/plan/planSlice';
 import { selectSetups } from '@/store/records/selectors';
+
+const MAX_PICKER_WIDTH = 384;
+// The Predictor title with the screen's padding, which shares the header row.
+const TITLE_WIDTH = 164;
 
 interface Props {
   chosen: SprayerSetup | undefined;
@@ -65,14 +68,15 @@ function SetupList({ chosen, send, onEdit, onClose }: Props & { onClose(): void 
 
 export function SetupPicker(props: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const { isPhone } = useLayout();
+  const { width } = useWindowDimensions();
   return (
     <>
       <Pressable
         role="button"
         aria-label={props.chosen ? `${props.chosen.name}, sprayer set-up` : 'Sprayer set-ups'}
         onPress={() => setOpen(true)}
-        className={`min-h-11 flex-row items-center gap-2 rounded-control border border-outline bg-thin-glass px-3 active:opacity-60 ${isPhone ? 'max-w-[62%]' : 'max-w-96'}`}
+        style={{ maxWidth: Math.min(MAX_PICKER_WIDTH, width - TITLE_WIDTH) }}
+        className="min-h-11 flex-row items-center gap-2 rounded-control border border-outline bg-thin-glass px-3 active:opacity-60"
       >
         <Icon icon="agriculture" />
         <Text variant="strong" numberOfLines={1} className="shrink">

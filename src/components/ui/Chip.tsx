@@ -52,13 +52,17 @@ function Dot({ color }: { color: string }): ReactNode {
 export function Legend({
   entries,
 }: {
-  entries: readonly [label: string, color: string][];
+  entries: readonly [label: string, color: string, shape?: 'ring'][];
 }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-      {entries.map(([label, color]) => (
+      {entries.map(([label, color, shape]) => (
         <View key={label} className="flex-row items-center gap-1.5">
-          <Dot color={color} />
+          {shape === 'ring' ? (
+            <View className="h-3 w-3 rounded-full border-2" style={{ borderColor: color }} />
+          ) : (
+            <Dot color={color} />
+          )}
           <Text variant="caption">{label}</Text>
         </View>
       ))}

@@ -26,7 +26,9 @@ export function Field({
   return (
     <View className="gap-0.5">
       <View className="flex-row justify-between gap-2">
-        <Text variant="caption">{isRequired ? `${label} *` : label}</Text>
+        <Text variant="caption" className="max-w-full shrink-0">
+          {isRequired ? `${label} *` : label}
+        </Text>
         {aside !== undefined && (
           <Text variant="caption" numberOfLines={1} className="shrink">
             {aside}
@@ -75,18 +77,22 @@ export function PickerField({
 /** Equal columns that wrap when one would be narrower than `least`. */
 export function FieldRow({
   least = 200,
+  maxColumns = Infinity,
   children,
 }: {
   least?: number;
+  maxColumns?: number;
   children: ReactNode;
 }): ReactNode {
   const flexBasis = least * useLayout().textScale;
+  // With the gaps, maxColumns + 1 children of this width overflow the row.
+  const minWidth = `${100 / (maxColumns + 1)}%` as const;
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View key={child.key} className="shrink grow" style={{ flexBasis }}>
+          <View key={child.key} className="shrink grow" style={{ flexBasis, minWidth }}>
             {child}
           </View>
         ))}

@@ -43,7 +43,9 @@ export function Screen({
         className={`w-full flex-1 ${isNarrow ? 'max-w-[760px]' : 'max-w-[1366px]'} ${isPhone ? 'px-4' : 'px-6'}`}
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 py-3">
-          <View className="min-h-12 max-w-full flex-row items-center gap-3">
+          <View
+            className={`min-h-12 max-w-full flex-row items-center gap-3 ${onBack ? 'grow basis-44' : ''}`}
+          >
             {onBack && <IconButton label="Back" icon="chevron-left" onPress={onBack} />}
             <Heading variant="title" numberOfLines={1} className="shrink">
               {title}

@@ -22,7 +22,9 @@ export function StatusRow({
     <>
       <Icon icon={icon} tone={tone} size={24} />
       <View className="flex-1">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
         <Text variant="caption">{detail}</Text>
       </View>
     </>

@@ -31,27 +31,34 @@ const SLIDER_ACTION_KEYS: Record<string, string> = {
   decrement: 'ArrowLeft',
 };
 
-/** Lets whatever can be dragged also be moved by arrow keys and by a screen reader's actions. */
-export function movableWithoutPointer(onMove: (dx: number, dy: number) => void): ViewProps {
-  const move = (key: string, steps: number): void => {
-    const arrow = ARROWS[key];
-    if (arrow) onMove(arrow.dx * steps, arrow.dy * steps);
-  };
-  const keyboard: object = {
+type MoveHandler = (dx: number, dy: number) => void;
+
+/** Props that make a view one tab stop and call `onMove` for each arrow key. */
+export function getArrowKeyProps(onMove: MoveHandler): object {
+  return {
+    tabIndex: 0,
     onKeyDown(event: KeyPress): void {
-      if (event.key in ARROWS) event.preventDefault();
-      move(event.key, event.shiftKey ? STEPS_WITH_SHIFT : 1);
+      const arrow = ARROWS[event.key];
+      if (!arrow) return;
+      event.preventDefault();
+      const stepCount = event.shiftKey ? STEPS_WITH_SHIFT : 1;
+      onMove(arrow.dx * stepCount, arrow.dy * stepCount);
     },
   };
+}
+
+/** Lets whatever can be dragged also be moved by arrow keys and by a screen reader's actions. */
+export function movableWithoutPointer(onMove: MoveHandler): ViewProps {
   return {
-    ...keyboard,
+    ...getArrowKeyProps(onMove),
     accessible: true,
-    tabIndex: 0,
     accessibilityActions: [
       ...Object.entries(ARROWS).map(([name, { label }]) => ({ name, label })),
       ...Object.keys(SLIDER_ACTION_KEYS).map((name) => ({ name })),
     ],
-    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-      move(SLIDER_ACTION_KEYS[actionName] ?? actionName, 1),
+    onAccessibilityAction({ nativeEvent: { actionName } }) {
+      const arrow = ARROWS[SLIDER_ACTION_KEYS[actionName] ?? actionName];
+      if (arrow) onMove(arrow.dx, arrow.dy);
+    },
   };
 }

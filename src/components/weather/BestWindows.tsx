@@ -41,10 +41,11 @@ export function BestWindows({ hours, today, onChoose }: HoursProps): ReactNode {
   const isRainUnchecked = best.hours.some(({ assessment }) =>
     assessment.unchecked.includes('Rain'),
   );
+  const otherWindows = others.slice(0, OTHER_WINDOWS_NAMED).sort((a, b) => a.endsAt - b.endsAt);
   const notes = [
     `Up to ${formatPct(best.peakPct)}`,
     isRainUnchecked && 'rain not checked',
-    others.length > 0 && `also ${formatList(others.slice(0, OTHER_WINDOWS_NAMED).map(name))}`,
+    others.length > 0 && `also ${formatList(otherWindows.map(name))}`,
   ];
   return (
     <Pressable

@@ -1,4 +1,5 @@
 import {
+  clamp,
   compassPoint,
   formatCalendarDate,
   formatNearbyDate,
@@ -11,6 +12,7 @@ import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
+import { getArrowKeyProps } from '@/components/ui/keys';
 import { useLayout } from '@/hooks/useLayout';
 import { tones } from '@/theme';
 
@@ -63,6 +65,7 @@ const HourCell = memo(function HourCell({
   return (
     <Pressable
       role="button"
+      tabIndex={-1}
       aria-label={`${timeOfDay} ${day}, ${formatPct(coveragePct)}, ${word}, ${weather.temperatureC} °C, ${weather.windKmh} km/h${direction}${isChosen ? ', chosen' : ''}`}
       onPress={() => onChoose(weather.startsAt)}
       style={{ width }}
@@ -107,15 +110,23 @@ export function HourStrip({
       });
   }, [chosenIndex, width]);
 
+  function moveSelection(hourCount: number): void {
+    const hour = hours[clamp(chosenIndex + hourCount, 0, hours.length - 1)];
+    if (hour && hourCount !== 0) shared.onChoose(hour.weather.startsAt);
+  }
+
   return (
     <FlatList
       ref={list}
+      role="group"
+      aria-label="Forecast hours"
+      {...getArrowKeyProps(moveSelection)}
       horizontal
       keyboardShouldPersistTaps="handled"
       data={hours}
       keyExtractor={({ weather }) => weather.time}
       getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
-      initialNumToRender={6}
+      initialNumToRender={14}
       windowSize={2}
       onLayout={({ nativeEvent }) => (inView.current.width = nativeEvent.layout.width)}
       onScroll={({ nativeEvent }) => (inView.current.offset = nativeEvent.contentOffset.x)}

@@ -1,5 +1,6 @@
 import {
   compassPoint,
+  HOUR_MS,
   isWeatherOutOfStep,
   WEATHER_INPUTS,
   type WeatherInput,
@@ -19,25 +20,40 @@ import { weatherTimeOf } from '@/store/plan/planSnapshot';
 
 import { WeatherOriginLine } from './WeatherOriginLine';
 
+function usePlanHourLoader(): { loadPlanHour(): void; isLoading: boolean } {
+  const { plan, moment, send } = useLivePlan();
+  const { loadHour, isLoading } = useHourLoader();
+  const loadPlanHour = (): void =>
+    loadHour(moment, (forecast) =>
+      send(planActions.hourChosen({ forecast, moment, expectedWeatherEdits: plan.weatherEdits })),
+    );
+  return { loadPlanHour, isLoading };
+}
+
 function FetchButton(): ReactNode {
-  const { plan, send } = useLivePlan();
+  const { plan, send, draftKind, moment, now } = useLivePlan();
   const { fetchWeather, isFetching } = useFetchWeather(plan.weatherEdits, send);
+  const { loadPlanHour, isLoading } = usePlanHourLoader();
+  const isDraftForAnotherHour = draftKind !== undefined && Math.abs(moment - now) > HOUR_MS;
   return (
-    <Button label="Fetch weather" icon="my-location" onPress={fetchWeather} isBusy={isFetching} />
+    <Button
+      label="Fetch weather"
+      icon="my-location"
+      onPress={isDraftForAnotherHour ? loadPlanHour : fetchWeather}
+      isBusy={isFetching || isLoading}
+    />
   );
 }
 
-function OutOfStepNotice({ view: { plan, timeOfDay, moment, send } }: PlanProps): ReactNode {
-  const { loadHour, isLoading } = useHourLoader();
-  const load = (): void =>
-    loadHour(moment, (forecast) => send(planActions.hourChosen({ forecast, moment })));
+function OutOfStepNotice({ view: { plan, timeOfDay } }: PlanProps): ReactNode {
+  const { loadPlanHour, isLoading } = usePlanHourLoader();
   if (plan.timeOfDay === null)
     return <Notice tone="amber" text="This weather is over an hour old. Fetch it again." />;
   return (
     <Notice
       tone="amber"
       text={`This weather is not for ${timeOfDay}.`}
-      actions={[{ label: 'Load that hour', onPress: load, isBusy: isLoading }]}
+      actions={[{ label: 'Load that hour', onPress: loadPlanHour, isBusy: isLoading }]}
     />
   );
 }

@@ -6,6 +6,7 @@ import { draftFromPrediction, draftToEdit, draftToRepeat } from './openDrafts';
 import { submitDraft } from './submitDraft';
 import { openDevice } from '../../../test/helpers/device';
 import { aRecord, aSetup } from '../../../test/helpers/rows';
+import { planActions } from '../plan/planSlice';
 import { rowsPut } from '../records/reducers';
 import { forgetSynced } from '../sync/queue';
 
@@ -26,6 +27,12 @@ function editDraft(device, id, { values, product, snapshot }) {
       snapshot: { ...draft.snapshot, ...snapshot },
     }),
   );
+}
+
+async function submitNewDraft(device) {
+  const id = device.dispatch(draftFromPrediction(buildPredictorResult()));
+  editDraft(device, id, { values: { jobId: 'J-9' }, product: { pesticide: 'Oil', rate: '2,5' } });
+  await device.dispatch(submitDraft(getDraft(device, id)));
 }
 
 describe('an edit draft whose record changed after it was opened', () => {
@@ -149,9 +156,25 @@ test('website sign-out discards an unchanged edit draft', async () => {
 
 test('a restart discards a draft whose record was already written', async () => {
   const device = await openDevice();
-  const id = device.dispatch(draftFromPrediction(buildPredictorResult()));
-  editDraft(device, id, { values: { jobId: 'J-9' }, product: { pesticide: 'Oil', rate: '2,5' } });
-  await device.dispatch(submitDraft(getDraft(device, id)));
+  await submitNewDraft(device);
   const restarted = await device.restart();
   expect(selectUnfinishedDrafts(restarted.getState())).toEqual([]);
+});
+
+test('a repeat does not copy the notes', async () => {
+  const device = await openDevice();
+  await device.save({ notes: 'Blocked nozzle' });
+  const id = device.dispatch(draftToRepeat(device.records()[0]));
+  expect(getDraft(device, id).values.notes).toBe('');
+});
+
+test('saving a new record resets the time and weather in the predictor', async () => {
+  const device = await openDevice();
+  device.dispatch(planActions.timeSet({ timeOfDay: '06:00' }));
+  device.dispatch(planActions.typed({ name: 'windKmh', text: '5' }));
+  await submitNewDraft(device);
+  expect(device.getState().plan).toMatchObject({
+    timeOfDay: null,
+    origins: { windKmh: 'typical' },
+  });
 });

@@ -20,7 +20,14 @@ import {
 } from './draft';
 import { draftChanged, draftOpened, selectDraft, selectPredictorDraft } from './draftsSlice';
 
-// Each of these returns the id of its draft.
+/** Resets the predictor's time and weather, so that the next job does not inherit them. */
+export function resetPlanConditions(): AppThunk {
+  return (dispatch, _, { now }) => {
+    dispatch(planActions.dayBegan(calendarDateOf(now())));
+  };
+}
+
+// Each function below returns the id of its draft.
 
 /** Updates draft `draftId`, or creates a draft if that id names no new or repeat draft. */
 export function draftFromPrediction(
@@ -77,7 +84,7 @@ export function draftToRepeat({ treatment, prediction }: WholeRecord): AppThunk<
     dispatch(
       draftOpened({ id, kind: 'repeat', values, snapshot: snapshotSchema.parse(prediction) }),
     );
-    dispatch(planActions.dayBegan(today));
+    dispatch(resetPlanConditions());
     dispatch(planActions.setupChosen({ settings: prediction, setupId: prediction.setupId }));
     return id;
   };

@@ -7,6 +7,7 @@ import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
 import { getRecordContents, rebaseDraft, type Draft } from './draft';
 import { draftDiscarded, selectUnfinishedDrafts } from './draftsSlice';
+import { resetPlanConditions } from './openDrafts';
 
 /** True if `draft` edits a record that was deleted or has not been pulled yet. */
 export function selectIsOrphaned(state: RootState, draft: Pick<Draft, 'id' | 'kind'>): boolean {
@@ -22,6 +23,7 @@ export function submitDraft(draft: Draft): AppThunk<Promise<void>> {
     // treatmentDate can come from a device in a time zone that is a day ahead.
     const details = treatmentFormSchema(datesOnEarth(now()).latest).parse(rebased.values);
     await dispatch(saveTreatment(rebased, details));
+    if (draft.kind !== 'edit') dispatch(resetPlanConditions());
   };
 }
 

@@ -108,12 +108,14 @@ export const planSlice = createSlice({
         Object.assign(plan, { timeOfDay: null, sprayDate: null, followsForecast: false });
       applyWeather(plan, payload);
     },
+    /** Does nothing if weatherEdits is no longer `expectedWeatherEdits`: the user typed during the fetch. */
     hourChosen(
       plan,
       {
-        payload: { moment, forecast },
-      }: PayloadAction<{ moment: number; forecast: FetchedWeather }>,
+        payload: { moment, forecast, expectedWeatherEdits },
+      }: PayloadAction<{ moment: number; forecast: FetchedWeather; expectedWeatherEdits?: number }>,
     ) {
+      if (expectedWeatherEdits !== undefined && expectedWeatherEdits !== plan.weatherEdits) return;
       Object.assign(plan, {
         timeOfDay: clockTimeOf(moment),
         sprayDate: calendarDateOf(moment),

@@ -21,9 +21,15 @@ export const selectFieldMemory = createSelector(
   (records, field) => rememberValues(records, ({ treatment }) => treatment[field]),
 );
 
-const selectProductUses = createSelector([selectRecords], (records): (Product & Application)[] =>
+type ProductUse = Product & Application & { treatmentId: string };
+
+const selectProductUses = createSelector([selectRecords], (records): ProductUse[] =>
   records.flatMap(({ treatment, prediction }) =>
-    productsOf(treatment).map((product) => ({ ...product, volumeLHa: prediction.volumeLHa })),
+    productsOf(treatment).map((product) => ({
+      ...product,
+      volumeLHa: prediction.volumeLHa,
+      treatmentId: treatment.id,
+    })),
   ),
 );
 
@@ -31,8 +37,13 @@ export const selectProductMemory = createSelector(
   [
     (state: RootState) => selectProductUses(state),
     (_: RootState, field: 'pesticide' | 'activeConstituent') => field,
+    (_state: RootState, _field: string, excludedTreatmentId?: string) => excludedTreatmentId,
   ],
-  (uses, field) => rememberValues(uses, (use) => use[field]),
+  (uses, field, excludedTreatmentId) =>
+    rememberValues(
+      uses.filter((use) => use.treatmentId !== excludedTreatmentId),
+      (use) => use[field],
+    ),
 );
 
 /** Follows the record made last, and steps over IDs that records or drafts already have. */

@@ -20,15 +20,27 @@ const OPTIONS: Option<Preferences['tool']>[] = [
 
 const NEEDING_EVERY_INPUT = { target: TargetTool, why: WhyTool, whatIf: WhatIfTool };
 
-const ToolChoice = memo(function ToolChoice({ tool }: Pick<Preferences, 'tool'>): ReactNode {
+interface ToolChoiceProps extends Pick<Preferences, 'tool'> {
+  hasBestTime: boolean;
+  onToolChange(): void;
+}
+
+const ToolChoice = memo(function ToolChoice({
+  tool,
+  hasBestTime,
+  onToolChange,
+}: ToolChoiceProps): ReactNode {
   const dispatch = useAppDispatch();
   const { isPhone } = useLayout();
   return (
     <ChipChoice
       label="Tools"
-      options={OPTIONS}
+      options={OPTIONS.filter(({ value }) => hasBestTime || value !== 'bestTime')}
       value={tool}
-      onChange={(chosen) => dispatch(preferencesSet({ tool: chosen }))}
+      onChange={(selectedTool) => {
+        dispatch(preferencesSet({ tool: selectedTool }));
+        onToolChange();
+      }}
       chipClassName={isPhone ? 'min-w-[45%] grow' : ''}
     />
   );
@@ -43,12 +55,18 @@ function OpenTool({ tool, view }: PlanProps & Pick<Preferences, 'tool'>): ReactN
   return <Tool view={view} inputs={view.inputs} />;
 }
 
-export const ToolsPanel = memo(function ToolsPanel({ view }: PlanProps): ReactNode {
-  const tool = useAppSelector((state) => state.preferences.tool);
+export function ToolsPanel({
+  view,
+  onToolChange,
+}: PlanProps & Pick<ToolChoiceProps, 'onToolChange'>): ReactNode {
+  const preferredTool = useAppSelector((state) => state.preferences.tool);
+  // Selecting a future hour would overwrite a saved record's weather.
+  const hasBestTime = view.draftKind !== 'edit';
+  const tool = preferredTool === 'bestTime' && !hasBestTime ? 'why' : preferredTool;
   return (
     <Panel surface="glass" order={3} className="gap-1.5 px-4 py-3">
-      <ToolChoice tool={tool} />
+      <ToolChoice tool={tool} hasBestTime={hasBestTime} onToolChange={onToolChange} />
       <OpenTool tool={tool} view={view} />
     </Panel>
   );
-});
+}

@@ -28,14 +28,17 @@ const UNIT_OPTIONS = RATE_UNITS.map((unit) => ({ label: unit, value: unit }));
 
 export function ProductFields({ index }: { index: number }): ReactNode {
   const path = `products.${index}` as const;
-  const { snapshot, openedWith } = useOpenDraft();
+  const { id, kind, snapshot, openedWith } = useOpenDraft();
   const autofill = useAutofill();
   const { setValue, control } = useFormContext<FormValues>();
   const [pesticide = '', rateText, rateUnit] = useWatch({
     control,
     name: [`${path}.pesticide`, `${path}.rate`, `${path}.rateUnit`],
   });
-  const products = useAppSelector((state) => selectProductMemory(state, 'pesticide'));
+  const editedTreatmentId = kind === 'edit' ? id : undefined;
+  const products = useAppSelector((state) =>
+    selectProductMemory(state, 'pesticide', editedTreatmentId),
+  );
 
   function autofillProduct(source: ProductValues): void {
     autofill(`${path}.activeConstituent`, source.activeConstituent);

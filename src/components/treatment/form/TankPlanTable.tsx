@@ -33,7 +33,9 @@ function LoadRows({
           <Text variant={row === 0 ? 'strong' : 'hint'} numberOfLines={1} className="shrink">
             {label}
           </Text>
-          <Text variant="strong">{value}</Text>
+          <Text variant="strong" className="shrink-0">
+            {value}
+          </Text>
         </View>
       ))}
     </View>

@@ -13,6 +13,8 @@ import { useFormContext } from 'react-hook-form';
 import { Notice } from '@/components/ui';
 import { useNow, useToday } from '@/hooks/useClock';
 import type { StackNavigation } from '@/navigators/routes';
+import { resetPlanConditions } from '@/store/drafts/openDrafts';
+import { useAppDispatch } from '@/store/hooks';
 
 import { useOpenDraft, useTreatmentDate } from './draftContext';
 import { WeatherQuestion } from './WeatherQuestion';
@@ -20,6 +22,7 @@ import { WeatherQuestion } from './WeatherQuestion';
 /** Warns if the spray time is in the future, or is over an hour from `weatherAt`. */
 export function TimingNotice(): ReactNode {
   const navigation = useNavigation<StackNavigation>();
+  const dispatch = useAppDispatch();
   const { setValue } = useFormContext<FormValues>();
   const { kind, snapshot } = useOpenDraft();
   const date = useTreatmentDate();
@@ -29,7 +32,10 @@ export function TimingNotice(): ReactNode {
 
   const keepAsPlanAction = {
     label: 'Keep as a plan',
-    onPress: (): void => navigation.popTo('Tabs', { screen: 'Treatments' }),
+    onPress(): void {
+      dispatch(resetPlanConditions());
+      navigation.popTo('Tabs', { screen: 'Treatments' });
+    },
   };
   if (date > today) {
     return (

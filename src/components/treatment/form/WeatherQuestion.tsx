@@ -1,5 +1,7 @@
 import {
+  FORECAST_SPAN,
   formatInstant,
+  HOUR_MS,
   parseWallClockMs,
   snapshotSchema,
   withConfirmedWeather,
@@ -10,6 +12,7 @@ import { useFormState } from 'react-hook-form';
 
 import { Notice } from '@/components/ui';
 import { useShowToast } from '@/contexts/toasts';
+import { useNow } from '@/hooks/useClock';
 import { useHourLoader } from '@/hooks/useHourLoader';
 import { selectDraft } from '@/store/drafts/draftsSlice';
 import { useAppStore } from '@/store/hooks';
@@ -27,10 +30,11 @@ export function WeatherQuestion({
   const { id, snapshot, setSnapshot } = useOpenDraft();
   const { isSubmitted } = useFormState();
   const { loadHour, isLoading } = useHourLoader();
+  const now = useNow();
   const store = useAppStore();
   const showToast = useShowToast();
 
-  function take({ reading }: FetchedWeather): void {
+  function applyReading({ reading }: FetchedWeather): void {
     const latest = selectDraft(store.getState(), id)?.snapshot ?? snapshot;
     const { data, error } = snapshotSchema.safeParse(withReading(latest, reading));
     if (data) setSnapshot(data);
@@ -41,21 +45,21 @@ export function WeatherQuestion({
       });
   }
 
+  const loadAction = {
+    label: 'Load that hour’s weather',
+    onPress: (): void => loadHour(sprayedAt, applyReading),
+    isBusy: isLoading,
+  };
+  const confirmAction = {
+    label: 'Confirm these values',
+    onPress: (): void => setSnapshot(withConfirmedWeather(snapshot)),
+  };
+  const isInForecastRange = now - sprayedAt <= FORECAST_SPAN.pastHours * HOUR_MS;
   return (
     <Notice
       tone={isSubmitted ? 'red' : 'amber'}
-      text={`This weather is for ${formatInstant(parseWallClockMs(weatherAt))}, not for the time of spraying. Before you save, load that hour’s weather or confirm that these values are right.`}
-      actions={[
-        {
-          label: 'Load that hour’s weather',
-          onPress: () => loadHour(sprayedAt, take),
-          isBusy: isLoading,
-        },
-        {
-          label: 'Confirm these values',
-          onPress: () => setSnapshot(withConfirmedWeather(snapshot)),
-        },
-      ]}
+      text={`This weather is for ${formatInstant(parseWallClockMs(weatherAt))}, not for the time of spraying. Before you save, ${isInForecastRange ? 'load' : 'enter'} that hour’s weather or confirm that these values are right.`}
+      actions={isInForecastRange ? [loadAction, confirmAction] : [confirmAction]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { calendarDateSchema, formatNearbyDate, formatPct } from '@mistmark/domain';
+import { calendarDateSchema, formatNearbyDate, formatPct, recordDeadline } from '@mistmark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -21,11 +21,13 @@ function statusOf({ kind, values, snapshot }: Draft, today: string): Status {
   if (kind === 'edit')
     return { icon: 'edit', tone: 'amber', title: `Unsaved changes: ${name}`, detail };
   if (date && date > today) return { icon: 'event', tone: 'blue', title: `Plan: ${name}`, detail };
+  const deadline = recordDeadline(date ?? today);
+  const isOverdue = today > deadline;
   return {
     icon: 'edit-note',
-    tone: 'amber',
+    tone: isOverdue ? 'red' : 'amber',
     title: `Draft: ${name}`,
-    detail: `${detail} · not yet a record`,
+    detail: `${detail} · not yet a record, ${isOverdue ? 'was due' : 'due'} ${formatNearbyDate(deadline, today)}`,
   };
 }
 
