@@ -1,5 +1,5 @@
 import { recordFacts } from '@mistmark/domain';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CardsPanel } from '@/components/card/CardsPanel';
@@ -17,9 +17,11 @@ export function TreatmentDetailScreen({
   route,
 }: StackScreenProps<'TreatmentDetail'>): ReactNode {
   const record = useAppSelector((state) => selectRecord(state, route.params.treatmentId));
+  // The fact panels hold most of the views, so they mount after the summary is on screen.
+  const showsFacts = useDeferredValue(true, false);
   if (!record) return <MissingScreen what="Treatment" />;
 
-  const sections = recordFacts(record);
+  const sections = showsFacts ? recordFacts(record) : [];
   const panelsOf = (isOfPrediction: boolean): ReactNode =>
     sections
       .filter(({ title }) => ['Sprayer', 'Weather'].includes(title) === isOfPrediction)

@@ -30,6 +30,7 @@ export function measureCard(pixels: Pixels): CardMeasurement {
   const isPaper = paperTest(pixels, survey);
   const outline = paperOutline(survey, isPaper);
   const thresholds = stainThresholds(survey);
+  const { none: noStain, dark: darkStain } = STAIN;
   let [blue, dark, paper, surround] = [0, 0, 0, 0];
 
   for (let y = 0, pixel = 0; y < height; y += 1) {
@@ -45,13 +46,13 @@ export function measureCard(pixels: Pixels): CardMeasurement {
         const isYellow = yellowHue[pixel] !== 0;
         if (isYellow && (red >= stainLevel || (red >= shadowLevel && isPaper(pixel)))) {
           paper += 1;
-        } else if (mask[pixel] !== STAIN.none) {
+        } else if (mask[pixel] !== noStain) {
           blue += 1;
         } else if (pixel < firstInside || pixel >= endInside) {
           surround += 1;
           if (isYellow) paper += 1;
         } else if (red < stainLevel) {
-          mask[pixel] = STAIN.dark;
+          mask[pixel] = darkStain;
           dark += 1;
         }
       }

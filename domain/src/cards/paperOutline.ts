@@ -7,7 +7,7 @@ export type Outline = [number, number][];
 // Straw is yellow too, so paper must match the card's own colour for several pixels running.
 const PAPER = { hueToleranceDeg: 8, saturationShare: 0.75, runPx: 4 };
 // A prime, so that the sample does not line up with the rows.
-const SAMPLE_EVERY = 7;
+const SAMPLE_EVERY = 31;
 
 /** Whether a yellow pixel has the colour of this card's paper, however brightly it is lit. */
 type PaperTest = (pixel: number) => boolean;

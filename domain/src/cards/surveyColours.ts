@@ -19,6 +19,19 @@ export interface ColourSurvey extends Size {
   tileReds: Uint32Array;
 }
 
+/** Maps (red − blue) × 256 + (green − blue) to the hue if it is 40–80°, and otherwise to 0. */
+function buildYellowHueTable(): Uint8Array {
+  const table = new Uint8Array(LEVELS * LEVELS);
+  for (let chroma = 1; chroma < LEVELS; chroma += 1) {
+    for (let difference = 0; difference * 3 <= chroma; difference += 1) {
+      const offsetDeg = (60 * difference) / chroma;
+      table[chroma * LEVELS + chroma - difference] = 60 - offsetDeg;
+      table[(chroma - difference) * LEVELS + chroma] = 60 + offsetDeg;
+    }
+  }
+  return table;
+}
+
 /** One pass, with the tests written inline: Hermes has no JIT to remove a call for each pixel. */
 export function surveyColours({ data, width, height }: Pixels): ColourSurvey {
   const tileSize = Math.ceil(Math.max(width, height) / TILES_ON_LONG_SIDE);
@@ -26,6 +39,7 @@ export function surveyColours({ data, width, height }: Pixels): ColourSurvey {
   const tileReds = new Uint32Array(tileColumns * Math.ceil(height / tileSize) * LEVELS);
   const isBlue = new Uint8Array(width * height);
   const yellowHue = new Uint8Array(width * height);
+  const hueTable = buildYellowHueTable();
 
   for (let y = 0, pixel = 0, byte = 0; y < height; y += 1) {
     for (let column = 0; column < tileColumns; column += 1) {
@@ -35,18 +49,17 @@ export function surveyColours({ data, width, height }: Pixels): ColourSurvey {
         const red = data[byte]!;
         const green = data[byte + 1]!;
         const blue = data[byte + 2]!;
-        if (blue > red + 20) {
+        if (blue >= red || blue >= green) {
           // Rec. 601 luma under 0.6, in thousandths of a level.
-          if (299 * red + 587 * green + 114 * blue < 153_000) isBlue[pixel] = 1;
+          if (blue > red + 20 && 299 * red + 587 * green + 114 * blue < 153_000) isBlue[pixel] = 1;
           continue;
         }
-        // Yellow is value ≥ 0.30, saturation ≥ 0.15 and hue 40–80°, where blue is the weakest.
+        // Yellow is value ≥ 0.30, saturation ≥ 0.15 and hue 40–80°.
         const value = red > green ? red : green;
-        const chroma = value - blue;
-        if (value < 77 || chroma * 20 < value * 3) continue;
-        const hueTimesChroma = 60 * (chroma + green - red);
-        if (hueTimesChroma < 40 * chroma || hueTimesChroma > 80 * chroma) continue;
-        yellowHue[pixel] = hueTimesChroma / chroma;
+        if (value < 77 || blue * 20 > value * 17) continue;
+        const hue = hueTable[((red - blue) << 8) | (green - blue)]!;
+        if (hue === 0) continue;
+        yellowHue[pixel] = hue;
         tileReds[histogram + red]! += 1;
       }
     }
