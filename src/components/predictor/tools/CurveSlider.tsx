@@ -9,7 +9,7 @@ import {
   shownPct,
   type InputValue,
 } from '@mistmark/domain';
-import type { ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -18,16 +18,21 @@ import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 import { curveAxis, PLOT } from './curveAxis';
 import { CurveChart, type CurveProps } from './CurveChart';
+import { useLivePlan } from '../livePlan';
+
+const MemoizedCurveChart = memo(CurveChart);
 
 export function CurveSlider({
   onChange,
   ...curve
 }: CurveProps & { onChange(value: InputValue): void }): ReactNode {
-  const { name, inputs, model } = curve;
+  const { name, model } = curve;
+  // curve.inputs is deferred, so a quick key press would step from a stale value.
+  const inputs = useLivePlan().inputs ?? curve.inputs;
   const [size, onLayout] = useMeasuredSize();
   const stops = CURVE_STOPS[name];
   const lastStop = stops.length - 1;
-  const axis = size && curveAxis(name, size.width);
+  const axis = useMemo(() => size && curveAxis(name, size.width), [name, size]);
   const nearestStop = (distanceOf: (stop: InputValue) => number): InputValue =>
     leastBy(stops, (stop) => Math.abs(distanceOf(stop)))!;
   const currentStop = stops.indexOf(
@@ -60,7 +65,7 @@ export function CurveSlider({
         onLayout={onLayout}
         style={{ height: PLOT.height }}
       >
-        {axis && <CurveChart {...curve} {...axis} />}
+        {axis && <MemoizedCurveChart {...curve} {...axis} />}
       </View>
     </GestureDetector>
   );
