@@ -1,6 +1,8 @@
 import which from 'which';
 
 const NAMES = [
+  // Preferred because it loads no browser UI, which costs CPU time in every test.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
