@@ -45,7 +45,7 @@ export function draftFromPrediction(
     const id = newId();
     const { snapshot, date } = predictorResult;
     const values = autofillEquipment(
-      { ...blankFormValues(), jobId: selectNextJobId(getState()), treatmentDate: date },
+      { ...blankFormValues(), jobId: selectNextJobId(getState(), id), treatmentDate: date },
       snapshot.setupName,
     );
     dispatch(draftOpened({ id, kind: 'new', predictorResult, values, snapshot }));
@@ -78,7 +78,7 @@ export function draftToRepeat({ treatment, prediction }: WholeRecord): AppThunk<
     const [id, today] = [newId(), calendarDateOf(now())];
     const values = {
       ...repeatValuesOf(treatment),
-      jobId: selectNextJobId(getState()),
+      jobId: selectNextJobId(getState(), id),
       treatmentDate: today,
     };
     dispatch(

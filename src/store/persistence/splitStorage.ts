@@ -27,9 +27,10 @@ function changedKeys(before: State, after: State): string[] {
 function valuesAt(keys: readonly string[], state: State): Map<string, unknown> {
   const values = new Map(keys.map((key) => [key, key.includes('/') ? {} : state[key]]));
   for (const slice of SHARDED.filter((name) => keys.some((key) => key.startsWith(name)))) {
-    for (const [id, item] of Object.entries(state[slice] as Collection)) {
+    const collection = state[slice] as Collection;
+    for (const id of Object.keys(collection)) {
       const shard = values.get(`${slice}/${shardOf(id)}`) as Collection | undefined;
-      if (shard) shard[id] = item;
+      if (shard) shard[id] = collection[id];
     }
   }
   return values;

@@ -6,6 +6,7 @@ import {
 } from '@mistmark/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { createListSelector } from '../createListSelector';
 import type { RootState } from '../rootReducer';
 import { selectRecords, type ShownRecord } from './selectors';
 
@@ -19,18 +20,23 @@ export interface CardLearning {
   evidence: CardEvidence | null;
 }
 
+const selectCardedRecords = createListSelector(
+  [(state: RootState) => selectRecords(state)],
+  (records) =>
+    records.filter(
+      (record): record is ShownRecord & { actualMeanPct: number } => record.actualMeanPct !== null,
+    ),
+);
+
 /** Depends on the records and the chosen set-up alone, so a changed input never refits. */
 export const selectCardLearning = createSelector(
-  [
-    (state: RootState) => selectRecords(state),
-    (_: RootState, setupId: string | undefined) => setupId,
-  ],
+  [selectCardedRecords, (_: RootState, setupId: string | undefined) => setupId],
   (records, setupId): CardLearning => {
-    const carded = records.flatMap((record) =>
-      record.actualMeanPct === null
-        ? []
-        : { record, inputs: record.prediction, actualPct: record.actualMeanPct },
-    );
+    const carded = records.map((record) => ({
+      record,
+      inputs: record.prediction,
+      actualPct: record.actualMeanPct,
+    }));
     const ofSetup = carded.filter(({ record }) => record.prediction.setupId === setupId);
     const isOfSetup = ofSetup.length >= MIN_CARDED_TREATMENTS;
     const treatments = isOfSetup ? ofSetup : carded;

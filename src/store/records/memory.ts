@@ -10,47 +10,45 @@ import {
 } from '@mistmark/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { createListSelector } from '../createListSelector';
 import { selectUnfinishedDrafts } from '../drafts/draftsSlice';
 import type { RootState } from '../rootReducer';
 import { selectRecords } from './selectors';
 
 export type RememberedField = Exclude<DetailField, 'areaHa'>;
 
+/** Excludes the draft's own record, so it is not compared with itself and saving it rebuilds no index. */
+const selectOtherRecords = createListSelector(
+  [(state: RootState) => selectRecords(state), (_: RootState, draftId: string) => draftId],
+  (records, draftId) => records.filter(({ treatment }) => treatment.id !== draftId),
+);
+
 export const selectFieldMemory = createSelector(
-  [selectRecords, (_: RootState, field: RememberedField) => field],
+  [selectOtherRecords, (_state: RootState, _draftId: string, field: RememberedField) => field],
   (records, field) => rememberValues(records, ({ treatment }) => treatment[field]),
 );
 
-type ProductUse = Product & Application & { treatmentId: string };
-
-const selectProductUses = createSelector([selectRecords], (records): ProductUse[] =>
-  records.flatMap(({ treatment, prediction }) =>
-    productsOf(treatment).map((product) => ({
-      ...product,
-      volumeLHa: prediction.volumeLHa,
-      treatmentId: treatment.id,
-    })),
-  ),
+const selectProductUses = createSelector(
+  [selectOtherRecords],
+  (records): (Product & Application)[] =>
+    records.flatMap(({ treatment, prediction }) =>
+      productsOf(treatment).map((product) => ({ ...product, volumeLHa: prediction.volumeLHa })),
+    ),
 );
 
 export const selectProductMemory = createSelector(
   [
-    (state: RootState) => selectProductUses(state),
-    (_: RootState, field: 'pesticide' | 'activeConstituent') => field,
-    (_state: RootState, _field: string, excludedTreatmentId?: string) => excludedTreatmentId,
+    selectProductUses,
+    (_state: RootState, _draftId: string, field: 'pesticide' | 'activeConstituent') => field,
   ],
-  (uses, field, excludedTreatmentId) =>
-    rememberValues(
-      uses.filter((use) => use.treatmentId !== excludedTreatmentId),
-      (use) => use[field],
-    ),
+  (uses, field) => rememberValues(uses, (use) => use[field]),
 );
 
 /** Follows the record made last, and steps over IDs that records or drafts already have. */
-export function selectNextJobId(state: RootState): string {
+export function selectNextJobId(state: RootState, draftId: string): string {
   const latest = leastBy(selectRecords(state), ({ recordedMs }) => -recordedMs);
   if (!latest) return '';
-  const recorded = selectFieldMemory(state, 'jobId');
+  const recorded = selectFieldMemory(state, draftId, 'jobId');
   const drafted = selectUnfinishedDrafts(state).map(({ values }) => foldText(values.jobId));
   return nextJobId(
     latest.treatment.jobId,

@@ -75,11 +75,12 @@ export function RememberingField({
   name,
   ...field
 }: Partial<Props> & { name: RememberedField }): ReactNode {
+  const { id } = useOpenDraft();
   return (
     <FormField
       name={name}
       label={TREATMENT_LABELS[name]}
-      selectMemory={(state) => selectFieldMemory(state, name)}
+      selectMemory={(state) => selectFieldMemory(state, id, name)}
       {...field}
     />
   );

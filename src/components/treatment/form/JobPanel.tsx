@@ -21,9 +21,9 @@ function DuplicateNotice(): ReactNode {
   const { id } = useOpenDraft();
   const jobId = foldText(useWatch<FormValues, 'jobId'>({ name: 'jobId' }));
   const twin = useAppSelector(
-    (state) => selectFieldMemory(state, 'jobId').get(jobId)?.source.treatment,
+    (state) => selectFieldMemory(state, id, 'jobId').get(jobId)?.source.treatment,
   );
-  if (!twin || twin.id === id) return null;
+  if (!twin) return null;
   return (
     <Notice
       text={`${twin.jobId} is also the job of ${formatCalendarDate(twin.treatmentDate)}. You can still use it.`}

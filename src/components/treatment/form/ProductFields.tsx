@@ -28,17 +28,14 @@ const UNIT_OPTIONS = RATE_UNITS.map((unit) => ({ label: unit, value: unit }));
 
 export function ProductFields({ index }: { index: number }): ReactNode {
   const path = `products.${index}` as const;
-  const { id, kind, snapshot, openedWith } = useOpenDraft();
+  const { id, snapshot, openedWith } = useOpenDraft();
   const autofill = useAutofill();
   const { setValue, control } = useFormContext<FormValues>();
   const [pesticide = '', rateText, rateUnit] = useWatch({
     control,
     name: [`${path}.pesticide`, `${path}.rate`, `${path}.rateUnit`],
   });
-  const editedTreatmentId = kind === 'edit' ? id : undefined;
-  const products = useAppSelector((state) =>
-    selectProductMemory(state, 'pesticide', editedTreatmentId),
-  );
+  const products = useAppSelector((state) => selectProductMemory(state, id, 'pesticide'));
 
   function autofillProduct(source: ProductValues): void {
     autofill(`${path}.activeConstituent`, source.activeConstituent);
@@ -92,7 +89,7 @@ export function ProductFields({ index }: { index: number }): ReactNode {
         <FormField
           name={`${path}.activeConstituent`}
           label={PRODUCT_LABELS.activeConstituent}
-          selectMemory={(state) => selectProductMemory(state, 'activeConstituent')}
+          selectMemory={(state) => selectProductMemory(state, id, 'activeConstituent')}
         />
       </FieldRow>
       <FieldRow least={130}>
