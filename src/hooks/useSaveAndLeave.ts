@@ -10,7 +10,7 @@ export function useSaveAndLeave(hasUnsavedText: boolean): {
   isSaving: boolean;
   saveAndLeave(edit: AppThunk<Promise<void>>): Promise<void>;
   /** For a delete, so that the screen does not render without its row during the pop animation. */
-  leaveAndSave(edit: AppThunk<Promise<void>>): Promise<void>;
+  leaveScreenThenSave(edit: AppThunk<Promise<void>>): Promise<void>;
 } {
   const navigation = useNavigation();
   const allowLeaving = useLeaveGuard(hasUnsavedText);
@@ -24,7 +24,7 @@ export function useSaveAndLeave(hasUnsavedText: boolean): {
   return {
     isSaving,
     saveAndLeave: (edit) => save(edit, leaveScreen),
-    leaveAndSave(edit) {
+    leaveScreenThenSave(edit) {
       leaveScreen();
       return save(edit);
     },

@@ -35,7 +35,8 @@ function DraftWorkbench({
       onBack={navigation.goBack}
       onSave={(inputs) => {
         // Selecting a forecast hour moves a plan to that date, but never re-dates a saved record.
-        const hasNewDate = draft.kind !== 'edit' && plan.sprayDate !== opened.sprayDate;
+        const hasNewDate =
+          draft.kind !== 'edit' && plan.sprayDate !== null && plan.sprayDate !== opened.sprayDate;
         dispatch(
           draftChanged({
             id: draft.id,

@@ -35,7 +35,7 @@ export function SetupEditorScreen({
   const setup = useAppSelector((state) => selectSetup(state, route.params?.setupId));
   const [defaultValues] = useState(() => setupValuesOf(setup ?? newSetupFrom(store.getState())));
   const form = useForm({ defaultValues, resolver: zodResolver(setupFormSchema) });
-  const { saveAndLeave, leaveAndSave, isSaving } = useSaveAndLeave(form.formState.isDirty);
+  const { saveAndLeave, leaveScreenThenSave, isSaving } = useSaveAndLeave(form.formState.isDirty);
 
   const deleteButton = setup && (
     <Button
@@ -47,7 +47,7 @@ export function SetupEditorScreen({
           title: 'Delete this set-up?',
           text: `Treatments made with ${setup.name} keep its name and their settings.`,
           confirmLabel: 'Delete',
-          onConfirm: () => leaveAndSave(deleteSetup(setup)),
+          onConfirm: () => leaveScreenThenSave(deleteSetup(setup)),
         })
       }
     />

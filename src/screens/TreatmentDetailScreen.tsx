@@ -18,10 +18,10 @@ export function TreatmentDetailScreen({
 }: StackScreenProps<'TreatmentDetail'>): ReactNode {
   const record = useAppSelector((state) => selectRecord(state, route.params.treatmentId));
   // The fact panels hold most of the views, so they mount after the summary is on screen.
-  const showsFacts = useDeferredValue(true, false);
+  const areFactsVisible = useDeferredValue(true, false);
   if (!record) return <MissingScreen what="Treatment" />;
 
-  const sections = showsFacts ? recordFacts(record) : [];
+  const sections = areFactsVisible ? recordFacts(record) : [];
   const panelsOf = (isOfPrediction: boolean): ReactNode =>
     sections
       .filter(({ title }) => ['Sprayer', 'Weather'].includes(title) === isOfPrediction)

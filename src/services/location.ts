@@ -6,8 +6,11 @@ import { Platform } from 'react-native';
 const PERMISSION_TIMEOUT_MS = 45_000;
 
 // Below Accuracy.High, Android rarely uses GPS and gets no fix outside mobile coverage.
+const ROUGH_ACCURACY =
+  Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced;
+
 const FIX_OPTIONS = {
-  rough: { accuracy: Location.Accuracy.High, timeoutMs: 12_000, maxErrorM: Infinity },
+  rough: { accuracy: ROUGH_ACCURACY, timeoutMs: 12_000, maxErrorM: Infinity },
   exact: { accuracy: Location.Accuracy.Highest, timeoutMs: 30_000, maxErrorM: 100 },
 };
 

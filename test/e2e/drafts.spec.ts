@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 
-test('a draft past its deadline says so in the list', async ({ grower }) => {
+test('a draft past its deadline is marked overdue in the list', async ({ grower }) => {
   await grower.openForm({ 'Treatment date': '2027-01-04' });
   await grower.tap('Back');
   await grower.tab('Treatments').click();

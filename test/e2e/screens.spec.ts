@@ -90,6 +90,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
 
       await grower.tab('Treatments').click();
       await grower.row('J-014').click();
+      await grower.sees('Keep until');
       await check('detail');
       await grower.tap('Add card');
       await check('card-editor');

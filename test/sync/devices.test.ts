@@ -73,6 +73,19 @@ test('a photo taken offline survives a later edit of its card on another device'
   expect(firstPhoto.equals(await photoOn(laterLaptop))).toBe(true);
 });
 
+test('a pending photo syncs after a lost reply from a device whose clock is ahead', async () => {
+  const { ipad, laptop } = await twoDevicesWithACard();
+  await ipad.written();
+  const skewedIpad = await ipad.restart({ now: () => new Date(Date.now() + 600_000) });
+  await photograph(laptop, secondPhoto);
+  await photograph(skewedIpad, firstPhoto);
+  await skewedIpad.backend.push([{ type: 'card', row: cardOn(skewedIpad) }]);
+  const updatedAt = new Date(Date.now() + 1000).toISOString();
+  await laptop.backend.push([{ type: 'card', row: { ...cardOn(laptop), updatedAt } }]);
+  await skewedIpad.sync();
+  expect(selectBacklog(skewedIpad.getState())).toBeNull();
+});
+
 /** Saves `details` with a disk write that fails only after `syncRun` has resolved. */
 async function failSaveDuring(syncRun, device, details) {
   const writeAll = vi.spyOn(device.storage, 'writeAll').mockImplementation(async () => {

@@ -57,7 +57,7 @@ export function surveyColours({ data, width, height }: Pixels): ColourSurvey {
         // Yellow is value ≥ 0.30, saturation ≥ 0.15 and hue 40–80°.
         const value = red > green ? red : green;
         if (value < 77 || blue * 20 > value * 17) continue;
-        const hue = hueTable[((red - blue) << 8) | (green - blue)]!;
+        const hue = hueTable[(red - blue) * 256 + (green - blue)]!;
         if (hue === 0) continue;
         yellowHue[pixel] = hue;
         tileReds[histogram + red]! += 1;

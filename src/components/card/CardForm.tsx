@@ -27,7 +27,7 @@ export function CardForm({
     },
     resolver: zodResolver(cardFormSchema),
   });
-  const { saveAndLeave, leaveAndSave, isSaving } = useSaveAndLeave(form.formState.isDirty);
+  const { saveAndLeave, leaveScreenThenSave, isSaving } = useSaveAndLeave(form.formState.isDirty);
   const submit = form.handleSubmit((placement) =>
     saveAndLeave(card ? changeCard(card, placement) : placeCard(treatmentId, placement)),
   );
@@ -58,7 +58,7 @@ export function CardForm({
                 title: 'Remove this card?',
                 text: `${card.locationText} will no longer count in the treatment’s mean.`,
                 confirmLabel: 'Remove',
-                onConfirm: () => leaveAndSave(removeCard(card)),
+                onConfirm: () => leaveScreenThenSave(removeCard(card)),
               })
             }
           />

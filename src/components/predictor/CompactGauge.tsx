@@ -12,12 +12,12 @@ import { PinButton } from './PinButton';
 import { SaveButton } from './SaveButton';
 import { useGaugeReading } from './useGaugeReading';
 
-function GaugeReading({ showsNote }: { showsNote: boolean }): ReactNode {
+function LiveFigure({ isNoteVisible }: { isNoteVisible: boolean }): ReactNode {
   const { coveragePct, note } = useGaugeReading();
   return (
     <View className="flex-1">
       <CoverageFigure coveragePct={coveragePct} />
-      {showsNote && note !== null && (
+      {isNoteVisible && note !== null && (
         <Text variant="caption" tone="plain" className="pb-1">
           {note}
         </Text>
@@ -34,7 +34,7 @@ export function CompactGauge({ view }: PlanProps): ReactNode {
     <View className="pb-3">
       <Panel surface="glass" className="px-4 py-1">
         <View className="min-h-16 flex-row items-center gap-3">
-          <GaugeReading showsNote={!isPhone || !isKeyboardOpen} />
+          <LiveFigure isNoteVisible={!isPhone || !isKeyboardOpen} />
           {!isPhone && (
             <>
               <View className="w-[42%]">

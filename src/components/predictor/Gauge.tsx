@@ -69,7 +69,7 @@ function Marker({ coveragePct }: { coveragePct: number }): ReactNode {
   );
 }
 
-function GaugeReading(): ReactNode {
+function LiveDial(): ReactNode {
   const { coveragePct, note } = useGaugeReading();
   return (
     <>
@@ -91,7 +91,7 @@ export const Gauge = memo(function Gauge(): ReactNode {
   return (
     <Panel surface="thinGlass" className="items-center gap-2 py-4">
       <Text variant="section">Predicted coverage</Text>
-      <GaugeReading />
+      <LiveDial />
     </Panel>
   );
 });

@@ -14,32 +14,34 @@ import { Button, FieldRow, Heading, Notice, Panel } from '@/components/ui';
 import { useFetchWeather } from '@/hooks/useFetchWeather';
 import { useHourLoader } from '@/hooks/useHourLoader';
 import type { PlanProps } from '@/hooks/usePlanView';
-import type { Plan } from '@/store/plan/plan';
+import type { FetchedWeather, Plan } from '@/store/plan/plan';
 import { planActions } from '@/store/plan/planSlice';
 import { weatherTimeOf } from '@/store/plan/planSnapshot';
 
 import { WeatherOriginLine } from './WeatherOriginLine';
 
-function usePlanHourLoader(): { loadPlanHour(): void; isLoading: boolean } {
+function usePlanHourLoader(): { fetchPlanHour(): void; loadPlanHour(): void; isLoading: boolean } {
   const { plan, moment, send } = useLivePlan();
-  const { loadHour, isLoading } = useHourLoader();
-  const loadPlanHour = (): void =>
-    loadHour(moment, (forecast) =>
-      send(planActions.hourChosen({ forecast, moment, expectedWeatherEdits: plan.weatherEdits })),
-    );
-  return { loadPlanHour, isLoading };
+  const { fetchHour, loadHour, isLoading } = useHourLoader();
+  const applyHour = (forecast: FetchedWeather): void =>
+    send(planActions.hourChosen({ forecast, moment, expectedWeatherEdits: plan.weatherEdits }));
+  return {
+    fetchPlanHour: () => fetchHour(moment, applyHour),
+    loadPlanHour: () => loadHour(moment, applyHour),
+    isLoading,
+  };
 }
 
 function FetchButton(): ReactNode {
   const { plan, send, draftKind, moment, now } = useLivePlan();
   const { fetchWeather, isFetching } = useFetchWeather(plan.weatherEdits, send);
-  const { loadPlanHour, isLoading } = usePlanHourLoader();
+  const { fetchPlanHour, isLoading } = usePlanHourLoader();
   const isDraftForAnotherHour = draftKind !== undefined && Math.abs(moment - now) > HOUR_MS;
   return (
     <Button
       label="Fetch weather"
       icon="my-location"
-      onPress={isDraftForAnotherHour ? loadPlanHour : fetchWeather}
+      onPress={isDraftForAnotherHour ? fetchPlanHour : fetchWeather}
       isBusy={isFetching || isLoading}
     />
   );

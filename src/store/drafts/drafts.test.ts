@@ -1,4 +1,4 @@
-import { snapshotSchema } from '@mistmark/domain';
+import { snapshotSchema, TYPICAL_WEATHER, WEATHER_INPUTS } from '@mistmark/domain';
 import { describe, expect, test } from 'vitest';
 
 import { draftChanged, selectUnfinishedDrafts } from './draftsSlice';
@@ -59,6 +59,14 @@ describe('an edit draft whose record changed after it was opened', () => {
     });
   });
 
+  test('keeps a product that was added to the record', async () => {
+    const { device, id, submit } = await openEditDraft({ product: { batchNumber: 'B7' } });
+    const extraProducts = [{ pesticide: 'Oil', rate: 2, rateUnit: 'L/ha' }];
+    await device.save({ id, extraProducts });
+    await submit();
+    expect(device.records()[0].treatment).toMatchObject({ batchNumber: 'B7', extraProducts });
+  });
+
   test('takes rate and rateUnit from one version', async () => {
     const { device, id, submit } = await openEditDraft({ product: { rate: '290' } });
     await device.save({ id, rate: 0.29, rateUnit: 'L/ha' });
@@ -100,16 +108,23 @@ describe('a second Save in the predictor', () => {
     return getDraft(device, id);
   }
 
-  test('applies the changed setting and keeps the time and wind direction from the form', async () => {
-    const draft = await saveTwice(
-      { snapshot: { timeOfDay: '06:00', windDirectionDeg: 45 } },
-      buildPredictorResult({ volumeLHa: 200, timeOfDay: '09:05' }),
-    );
-    expect(draft.snapshot).toMatchObject({
-      volumeLHa: 200,
-      timeOfDay: '06:00',
-      windDirectionDeg: 45,
-    });
+  test('applies a changed setting', async () => {
+    const draft = await saveTwice({}, buildPredictorResult({ volumeLHa: 200 }));
+    expect(draft.snapshot.volumeLHa).toBe(200);
+  });
+
+  test.each([{ timeOfDay: '06:00' }, { windDirectionDeg: 45 }])(
+    'keeps %o from the form',
+    async (snapshot) => {
+      const draft = await saveTwice({ snapshot }, buildPredictorResult({ timeOfDay: '09:05' }));
+      expect(draft.snapshot).toMatchObject(snapshot);
+    },
+  );
+
+  test('keeps the typed weather if the predictor was reset in between', async () => {
+    const resetResult = buildPredictorResult({ ...TYPICAL_WEATHER, typicalInputs: WEATHER_INPUTS });
+    const draft = await saveTwice({}, resetResult);
+    expect(draft.snapshot).toMatchObject({ temperatureC: 25, typicalInputs: [] });
   });
 
   test.each(['2026-03-01', '2026-03-03'])(

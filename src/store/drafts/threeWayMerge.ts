@@ -49,20 +49,31 @@ function mergeFields<Value>(
   return merged;
 }
 
-function listPesticides(products: ProductValues[]): string[] {
-  return products.map((product) => product.pesticide);
+/** Products have no ids, so the key is the pesticide name and its occurrence index. */
+function indexProducts(products: ProductValues[]): Map<string, ProductValues> {
+  const productsByKey = new Map<string, ProductValues>();
+  for (const product of products) {
+    let occurrence = 0;
+    while (productsByKey.has(`${occurrence}:${product.pesticide}`)) occurrence += 1;
+    productsByKey.set(`${occurrence}:${product.pesticide}`, product);
+  }
+  return productsByKey;
 }
 
-/** Products have no ids, so they merge by field only if all versions list the same pesticides. */
-function mergeProducts({ base, edited, target }: Versions<ProductValues[]>): ProductValues[] {
-  if (dequal(edited, base)) return target;
-  const hasSamePesticides = [edited, target].every((products) =>
-    dequal(listPesticides(products), listPesticides(base)),
-  );
-  if (!hasSamePesticides) return edited;
-  return target.map((product, index) =>
-    mergeFields(PRODUCT_GROUPS, { base: base[index]!, edited: edited[index]!, target: product }),
-  );
+function mergeProducts(versions: Versions<ProductValues[]>): ProductValues[] {
+  const baseProducts = indexProducts(versions.base);
+  const editedProducts = indexProducts(versions.edited);
+  const targetProducts = indexProducts(versions.target);
+  const wasListEdited = !dequal([...editedProducts.keys()], [...baseProducts.keys()]);
+
+  return [...(wasListEdited ? editedProducts : targetProducts)].map(([key, product]) => {
+    const base = baseProducts.get(key);
+    const edited = editedProducts.get(key);
+    const target = targetProducts.get(key);
+    return base && edited && target
+      ? mergeFields(PRODUCT_GROUPS, { base, edited, target })
+      : product;
+  });
 }
 
 export function mergeFormValues(versions: Versions<FormValues>): FormValues {

@@ -30,7 +30,7 @@ function enterText(plan: Plan, name: NumericInput, text: string): void {
   plan.weatherEdits += 1;
   // With no fetched input the snapshot has no weatherAt, so a fetched direction would be saved as manual.
   const hasFetchedInput = Object.values(plan.origins).includes('fetched');
-  if (plan.fetched?.fetchedAt && !hasFetchedInput) plan.windDirectionDeg = null;
+  if (plan.fetched && !hasFetchedInput) plan.windDirectionDeg = null;
 }
 
 function applySettings(plan: Plan, settings: Partial<SprayerSettings>): void {

@@ -28,7 +28,8 @@ function hasNewerPendingPhoto(local: LocalCard, remote: SprayCard): boolean {
 /** Returns a new version with the placement of `remote` and the photo and result of `local`. */
 function reapplyPhoto(local: LocalCard, remote: SprayCard): LocalChange {
   const { locationText, latitude, longitude, comments, deletedAt } = remote;
-  const updatedAt = nextUpdatedAt(Date.parse(local.updatedAt), remote.updatedAt);
+  // Later than both, or the server would treat the push as a repeat and supersede it again.
+  const updatedAt = nextUpdatedAt(Date.parse(local.updatedAt) + 1, remote.updatedAt);
   const row = { ...local, locationText, latitude, longitude, comments, deletedAt, updatedAt };
   return withDeviceFields({ type: 'card', row }, { syncState: 'local' });
 }

@@ -15,6 +15,7 @@ import type { RootState } from '@/store/rootReducer';
 
 import { useOpenDraft } from './draftContext';
 import type { FieldName } from './fieldOrder';
+import { useAutofill } from './useAutofill';
 
 interface SuggestionProps {
   name: FieldName;
@@ -48,7 +49,8 @@ type Props = ComponentProps<typeof BoundTextField> &
   Partial<SuggestionProps>;
 
 /** A typed field of the details form. Next moves on from it, and it can suggest earlier values. */
-export function FormField({ name, selectMemory, onChosen, ...field }: Props): ReactNode {
+export function FormField({ name, selectMemory, onChosen, onEdited, ...field }: Props): ReactNode {
+  const { markFieldTyped } = useAutofill();
   const { lastFocused, setLastFocused, goToNext } = useOpenDraft();
   const next: Partial<TextFieldProps> = {
     enterKeyHint: 'next',
@@ -61,6 +63,10 @@ export function FormField({ name, selectMemory, onChosen, ...field }: Props): Re
       <BoundTextField
         name={name}
         onFocus={() => setLastFocused(name)}
+        onEdited={(text, previousText) => {
+          markFieldTyped(name);
+          onEdited?.(text, previousText);
+        }}
         {...(!field.multiline && next)}
         {...field}
       />

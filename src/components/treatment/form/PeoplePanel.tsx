@@ -13,7 +13,7 @@ const OPERATOR_FIELDS = ['operatorLicence', 'operatorContact'] as const;
 
 export function PeoplePanel(): ReactNode {
   const store = useAppStore();
-  const autofill = useAutofill();
+  const { autofillField } = useAutofill();
   const licence = useWatch<FormValues, 'operatorLicence'>({ name: 'operatorLicence' }).trim();
 
   function fillOperator(name: string): void {
@@ -21,14 +21,14 @@ export function PeoplePanel(): ReactNode {
       const latest = selectRecords(store.getState()).find(
         ({ treatment }) => treatment[field] && isSameText(treatment.operatorName, name),
       );
-      autofill(field, fieldText(latest?.treatment[field]));
+      autofillField(field, fieldText(latest?.treatment[field]));
     }
   }
 
   /** Clears the values that were autofilled for `previousName`. */
   function handleOperatorEdited(name: string, previousName: string): void {
     if (isSameText(name, previousName)) return;
-    for (const field of OPERATOR_FIELDS) autofill(field, '');
+    for (const field of OPERATOR_FIELDS) autofillField(field, '');
   }
 
   return (

@@ -29,7 +29,7 @@ const UNIT_OPTIONS = RATE_UNITS.map((unit) => ({ label: unit, value: unit }));
 export function ProductFields({ index }: { index: number }): ReactNode {
   const path = `products.${index}` as const;
   const { id, snapshot, openedWith } = useOpenDraft();
-  const autofill = useAutofill();
+  const { autofillField } = useAutofill();
   const { setValue, control } = useFormContext<FormValues>();
   const [pesticide = '', rateText, rateUnit] = useWatch({
     control,
@@ -38,10 +38,10 @@ export function ProductFields({ index }: { index: number }): ReactNode {
   const products = useAppSelector((state) => selectProductMemory(state, id, 'pesticide'));
 
   function autofillProduct(source: ProductValues): void {
-    autofill(`${path}.activeConstituent`, source.activeConstituent);
-    autofill(`${path}.unitPrice`, source.unitPrice);
-    autofill(`${path}.withholdingDays`, source.withholdingDays);
-    const wasRateSet = autofill(`${path}.rate`, source.rate);
+    autofillField(`${path}.activeConstituent`, source.activeConstituent);
+    autofillField(`${path}.unitPrice`, source.unitPrice);
+    autofillField(`${path}.withholdingDays`, source.withholdingDays);
+    const wasRateSet = autofillField(`${path}.rate`, source.rate);
     if (wasRateSet && source.rate !== '') setValue(`${path}.rateUnit`, source.rateUnit);
   }
 

@@ -20,13 +20,13 @@ import { useAutofill } from './useAutofill';
 /** Names the machine. The settings that were predicted stay as they are. */
 function SetupField(): ReactNode {
   const { snapshot, setSnapshot } = useOpenDraft();
-  const autofill = useAutofill();
+  const { autofillField } = useAutofill();
   const setups = useAppSelector(selectSetups);
 
   function choose(setupId: string | null): void {
     const setupName = setups.find(({ id }) => id === setupId)?.name ?? null;
     setSnapshot({ ...snapshot, setupId, setupName });
-    autofill('equipment', setupName ?? '');
+    autofillField('equipment', setupName ?? '');
   }
 
   const options = [
