@@ -1,6 +1,5 @@
 import {
   compassPoint,
-  HOUR_MS,
   isWeatherOutOfStep,
   WEATHER_INPUTS,
   type WeatherInput,
@@ -36,7 +35,8 @@ function FetchButton(): ReactNode {
   const { plan, send, draftKind, moment, now } = useLivePlan();
   const { fetchWeather, isFetching } = useFetchWeather(plan.weatherEdits, send);
   const { fetchPlanHour, isLoading } = usePlanHourLoader();
-  const isDraftForAnotherHour = draftKind !== undefined && Math.abs(moment - now) > HOUR_MS;
+  const isDraftForAnotherHour =
+    draftKind !== undefined && isWeatherOutOfStep(new Date(now).toISOString(), moment);
   return (
     <Button
       label="Fetch weather"
