@@ -9,7 +9,7 @@ import {
   type RatedHour,
 } from '@mistmark/domain';
 import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList, Platform, Pressable, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 import { getArrowKeyProps } from '@/components/ui/keys';
@@ -20,6 +20,8 @@ import type { HoursProps } from './BestWindows';
 import { VERDICT_LOOKS } from './verdictLooks';
 
 const CELL_WIDTH = 58;
+// On the web the strip is one tab stop. Android has no onKeyDown, so its cells must stay focusable.
+const CELL_TAB_INDEX = Platform.OS === 'web' ? -1 : undefined;
 
 const HourWeather = memo(function HourWeather({ weather }: Pick<RatedHour, 'weather'>): ReactNode {
   const { temperatureC, windKmh, windDirectionDeg } = weather;
@@ -65,7 +67,7 @@ const HourCell = memo(function HourCell({
   return (
     <Pressable
       role="button"
-      tabIndex={-1}
+      tabIndex={CELL_TAB_INDEX}
       aria-label={`${timeOfDay} ${day}, ${formatPct(coveragePct)}, ${word}, ${weather.temperatureC} °C, ${weather.windKmh} km/h${direction}${isChosen ? ', chosen' : ''}`}
       onPress={() => onChoose(weather.startsAt)}
       style={{ width }}
